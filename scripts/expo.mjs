@@ -1,0 +1,11 @@
+// Runs Expo's command line with its telemetry off, on any operating system.
+import { spawnSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+
+const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
+const { status } = spawnSync(process.execPath, [cli, ...process.argv.slice(2)], {
+  stdio: 'inherit',
+  // Offline also means that no Expo account or service is contacted.
+  env: { EXPO_OFFLINE: '1', ...process.env, EXPO_NO_TELEMETRY: '1' },
+});
+process.exit(status ?? 1);
