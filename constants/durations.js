@@ -1,0 +1,33 @@
+// Every duration in the app, in milliseconds, grouped by purpose.
+const SECOND = 1000;
+const MINUTE = 60 * SECOND;
+
+export const READING = {
+  debounce: 1500,
+  longestFrozenPause: 30 * SECOND,
+  sessionIdle: 10 * MINUTE,
+  screenAwake: 5 * MINUTE,
+};
+
+export const STILLS = { latestStart: 700, timeout: 5 * SECOND };
+
+export const POSITION = { oldestFix: 60 * SECOND, timeout: 5 * SECOND };
+
+export const PATIENCE = {
+  cameraStart: 5 * SECOND,
+  databaseOpen: 15 * SECOND,
+  settings: 2 * SECOND,
+  deviceCall: 10 * SECOND,
+  shareSheet: 1500,
+};
+
+export const DISPLAY = {
+  toast: 5 * SECOND,
+  toastEntrance: 200,
+  duplicateFlash: 1200,
+  notice: 4 * SECOND,
+  progressDelay: 300,
+  searchDelay: 200,
+};
+
+export const SWEEP = { delay: 10 * SECOND, rest: 50 };

@@ -1,0 +1,13 @@
+// Which scanned texts may be opened, and where they really lead.
+
+/** Returns the parsed address, so that the host shown is the host opened. Null for all else. */
+export function webLink(text) {
+  const address = text.trim();
+  if (!/^https?:\/\/[^\s\x00-\x1F]+$/i.test(address)) return null;
+  try {
+    const { href, host } = new URL(address);
+    return { href, host };
+  } catch {
+    return null;
+  }
+}

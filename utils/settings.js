@@ -1,0 +1,39 @@
+// The settings: what each may hold, and its default.
+import * as v from 'valibot';
+
+import { FORMAT_NAMES } from '../constants/formats';
+import { MAX_WINDOW_SEC } from '../constants/limits';
+import { asciiDigits } from './digits';
+
+export const THEME_CHOICES = ['system', 'light', 'dark'];
+
+const seconds = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_WINDOW_SEC));
+
+const SETTINGS = {
+  theme: [v.picklist(THEME_CHOICES), 'system'],
+  locationTagging: [v.boolean(), false],
+  locationBannerShown: [v.boolean(), false],
+  saveThumbnails: [v.boolean(), true],
+  duplicateWindowSec: [seconds, 3],
+  duplicateAnyTime: [v.boolean(), false],
+  duplicateAlert: [v.boolean(), true],
+  vibrate: [v.boolean(), true],
+  sound: [v.boolean(), false],
+  formats: [v.pipe(v.array(v.picklist(FORMAT_NAMES)), v.nonEmpty()), FORMAT_NAMES],
+};
+
+export const DEFAULT_SETTINGS = Object.fromEntries(
+  Object.entries(SETTINGS).map(([name, [, fallback]]) => [name, fallback]),
+);
+
+/** The value that `json` holds for a setting, or undefined if it is unreadable. */
+export function parseSetting(name, json) {
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), SETTINGS[name][0]), json);
+  return result.success ? result.output : undefined;
+}
+
+/** The seconds typed for the duplicate window, or null. */
+export function parseWindowSeconds(typed) {
+  const digits = asciiDigits(typed).trim();
+  return /^\d+$/.test(digits) && v.is(seconds, Number(digits)) ? Number(digits) : null;
+}

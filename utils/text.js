@@ -1,0 +1,41 @@
+// Scanned and typed text: making it safe to store, and fit to show.
+
+// With the u flag, a surrogate matches only when it is not half of a pair.
+const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
+const HIDDEN_CONTROL = /[\x00-\x08\x0B\x0C\x0E-\x1F]/g;
+const CONTROL_PICTURE = /[\u2401-\u241F]/g;
+const FIRST_PICTURE = 0x2400;
+// Hermes has no Intl.Segmenter. This keeps flags, joined emoji and accents whole.
+const CHARACTER =
+  /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D[^])*/gu;
+
+/** SQLite's bindings cut text at NUL, and UTF-8 cannot hold a lone surrogate. */
+export const storable = (text) => text.replaceAll('\0', '\u2400').replace(LONE_SURROGATE, '\uFFFD');
+
+/** Shows control characters, such as GS1's separator, as their Unicode pictures. */
+export const showControls = (text) =>
+  text.replace(HIDDEN_CONTROL, (control) =>
+    String.fromCharCode(FIRST_PICTURE + control.charCodeAt(0)),
+  );
+
+/** Undoes `showControls` on an edited copy, for the controls that the original held. */
+export const restoreControls = (edited, original) =>
+  edited.replace(CONTROL_PICTURE, (picture) => {
+    const control = String.fromCharCode(picture.charCodeAt(0) - FIRST_PICTURE);
+    return original.includes(control) ? control : picture;
+  });
+
+export const lengthOf = (text) => Array.from(text).length;
+
+export const isBlank = (text) => text.trim() === '';
+
+/** The first `limit` characters on one line, with an ellipsis if there are more. */
+export function excerpt(text, limit) {
+  const line = showControls(text).replace(/\r\n|[\r\n\t]/g, ' ');
+  if (line.length <= limit) return line;
+  let characters = 0;
+  for (const match of line.matchAll(CHARACTER)) {
+    if (characters++ === limit) return `${line.slice(0, match.index)}…`;
+  }
+  return line;
+}
