@@ -1,0 +1,22 @@
+// The stack above the tabs. Screens draw their own headers.
+import { Stack } from 'expo-router';
+
+import AppFrame from '../components/AppFrame';
+
+// A screen opened by a link still has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+// The back swipe would fight with panning a zoomed image.
+const VIEWER = { animation: 'fade', gestureEnabled: false };
+
+export default function StackLayout() {
+  return (
+    <AppFrame>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="scan/[id]/photo" options={VIEWER} />
+        <Stack.Screen name="code/[id]/image" options={VIEWER} />
+      </Stack>
+    </AppFrame>
+  );
+}

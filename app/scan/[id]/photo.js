@@ -1,0 +1,5 @@
+import ImageViewer from '../../../screens/ImageViewer';
+
+export default function ScanPhoto() {
+  return <ImageViewer of="scan" />;
+}

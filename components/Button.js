@@ -1,0 +1,46 @@
+// A labelled button: tinted (the default), filled, or plain text.
+import { StyleSheet } from 'react-native';
+
+import { RADIUS, SPACE } from '../constants/metrics';
+import { TINT } from '../constants/palette';
+import { usePalette } from '../contexts/PaletteContext';
+import Icon from './Icon';
+import Tap from './Tap';
+import Words from './Words';
+
+export default function Button({ label, icon, look = 'tinted', tone = 'accent', style, ...props }) {
+  const palette = usePalette();
+  const surface = {
+    tinted: {
+      backgroundColor: palette[tone] + TINT.fill,
+      borderColor: palette[tone] + TINT.border,
+    },
+    filled: { backgroundColor: palette.filled },
+    plain: styles.plain,
+  }[look];
+  const ink = look === 'filled' ? 'onFilled' : tone;
+  return (
+    <Tap aria-label={label} style={[styles.button, surface, style]} {...props}>
+      {icon && <Icon name={icon} tone={ink} />}
+      <Words kind="button" tone={ink} centred style={styles.label}>
+        {label}
+      </Words>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  plain: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.sm },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,68 @@
+// A labelled text input with its error. `input` picks the keyboard.
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { RADIUS, SPACE, TARGET } from '../constants/metrics';
+import { TYPE } from '../constants/typography';
+import { usePalette } from '../contexts/PaletteContext';
+import Problem from './Problem';
+import Words, { LARGEST_TEXT_SCALE } from './Words';
+
+// Turning spell checking off also stops iOS from curling quotes and joining dashes.
+export const AS_TYPED = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  spellCheck: false,
+  autoComplete: 'off',
+};
+
+const INPUTS = {
+  plain: {},
+  exact: AS_TYPED,
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  url: { ...AS_TYPED, inputMode: 'url' },
+  email: { ...AS_TYPED, inputMode: 'email' },
+  phone: { ...AS_TYPED, inputMode: 'tel' },
+  number: { ...AS_TYPED, inputMode: 'numeric' },
+  prose: { multiline: true },
+  multiline: { ...AS_TYPED, multiline: true },
+};
+
+export default function Field({ label, input = 'plain', problem, ...props }) {
+  const palette = usePalette();
+  return (
+    <View style={styles.field}>
+      <Words kind="label" tone="muted">
+        {label}
+      </Words>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(problem)}
+        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+        style={[
+          styles.input,
+          INPUTS[input].multiline && styles.multiline,
+          {
+            color: palette.text,
+            backgroundColor: palette.card,
+            borderColor: problem ? palette.danger : palette.outline,
+          },
+        ]}
+        {...INPUTS[input]}
+        {...props}
+      />
+      <Problem message={problem} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.sm },
+  input: {
+    ...TYPE.input,
+    minHeight: TARGET,
+    padding: SPACE.md,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.row,
+  },
+  multiline: { minHeight: 120, maxHeight: 220, textAlignVertical: 'top' },
+});

@@ -1,0 +1,23 @@
+// The large title of a tab, with its actions beside it.
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE } from '../constants/metrics';
+import Line from './Line';
+import Words from './Words';
+
+export default function PageTitle({ title, kind = 'page', children }) {
+  return (
+    <Line style={[styles.line, { marginTop: useSafeAreaInsets().top + SPACE.sm }]}>
+      <Words kind={kind} role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
+        {title}
+      </Words>
+      {children}
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: 52, paddingHorizontal: SPACE.lg, columnGap: 0 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,64 @@
+// The one wrapper around the camera. It reports sightings, readiness and faults, and takes stills.
+import { CameraView } from 'expo-camera';
+import { memo, useImperativeHandle, useMemo, useRef } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { cameraTypesFor } from '../../scanning/normalise';
+import { attempt } from '../../utils/deadline';
+
+// Small enough to be quick, and the same shape as the frames that are analysed.
+const PICTURE_SIZE = Platform.select({ ios: '1920x1080', android: '1600x1200' });
+
+function Viewfinder({ ref, formats, torch, onSighting, onReady, onFault }) {
+  const camera = useRef(null);
+  const view = useRef(null);
+  const scannerSettings = useMemo(() => ({ barcodeTypes: cameraTypesFor(formats) }), [formats]);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      async takeStill() {
+        // A reference in memory: no full-size photo is ever written.
+        const picture = await camera.current.takePictureAsync({
+          pictureRef: true,
+          shutterSound: false,
+        });
+        return (
+          picture && {
+            source: picture,
+            photo: { width: picture.width, height: picture.height },
+            view: view.current,
+            release: () => picture.release(),
+          }
+        );
+      },
+    }),
+    [],
+  );
+
+  async function checkReady() {
+    onReady();
+    // iOS says "ready" even with no camera at all.
+    if (Platform.OS !== 'ios') return;
+    const lenses = await attempt(() => camera.current.getAvailableLensesAsync());
+    if (lenses?.length === 0) onFault();
+  }
+
+  return (
+    <CameraView
+      ref={camera}
+      style={StyleSheet.absoluteFill}
+      animateShutter={false}
+      pictureSize={PICTURE_SIZE}
+      enableTorch={torch}
+      barcodeScannerSettings={scannerSettings}
+      // Always attached: taking the handler away restarts the camera.
+      onBarcodeScanned={onSighting}
+      onCameraReady={checkReady}
+      onMountError={onFault}
+      onLayout={({ nativeEvent }) => (view.current = nativeEvent.layout)}
+    />
+  );
+}
+
+export default memo(Viewfinder);

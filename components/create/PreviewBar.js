@@ -1,0 +1,77 @@
+// The live preview with Save and Share. It stays above the form, in view while typing.
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACE } from '../../constants/metrics';
+import { usePalette } from '../../contexts/PaletteContext';
+import { say } from '../../locales';
+import Button from '../Button';
+import Icon from '../Icon';
+import QrPicture from '../QrPicture';
+import Words from '../Words';
+
+const SIDE = 124;
+
+export default function PreviewBar({ form, onSave, onShare }) {
+  const { field, border } = usePalette();
+  const { drawing, blocked, submit } = form;
+  return (
+    <View style={[styles.bar, { borderColor: border }]}>
+      <View style={[styles.preview, { backgroundColor: field, borderColor: border }]}>
+        {drawing ? (
+          <View role="img" accessible aria-label={say('create.preview')}>
+            <QrPicture drawing={drawing} size={SIDE} />
+          </View>
+        ) : (
+          <>
+            <Icon
+              name={blocked ? 'alert-circle-outline' : 'qr-code-outline'}
+              size={36}
+              tone={blocked ? 'danger' : 'muted'}
+            />
+            <Words
+              kind="caption"
+              tone={blocked ? 'danger' : 'muted'}
+              centred
+              maxFontSizeMultiplier={1.3}
+              style={styles.hint}
+            >
+              {say(blocked ? 'create.previewBlocked' : 'create.previewEmpty')}
+            </Words>
+          </>
+        )}
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          label={say('common.save')}
+          icon="download-outline"
+          look="filled"
+          onPress={() => submit(onSave)}
+        />
+        <Button label={say('common.share')} icon="share-outline" onPress={() => submit(onShare)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.lg,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderBottomWidth: 1,
+  },
+  preview: {
+    width: SIDE + 2,
+    height: SIDE + 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
+  hint: { paddingHorizontal: SPACE.sm },
+  buttons: { flex: 1, gap: SPACE.sm },
+});

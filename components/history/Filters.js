@@ -1,0 +1,87 @@
+// The search box and the format chips.
+import { useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+
+import { DISPLAY } from '../../constants/durations';
+import { FORMAT_NAMES, FORMATS } from '../../constants/formats';
+import { RADIUS, SHADOW, SPACE } from '../../constants/metrics';
+import { TYPE } from '../../constants/typography';
+import { usePalette } from '../../contexts/PaletteContext';
+import { say } from '../../locales';
+import Chip from '../Chip';
+import { AS_TYPED } from '../Field';
+import Icon from '../Icon';
+import IconButton from '../IconButton';
+import Line from '../Line';
+import { LARGEST_TEXT_SCALE } from '../Words';
+
+export default function Filters({ filter, onChange }) {
+  const palette = usePalette();
+  const [typed, setTyped] = useState(filter.query);
+
+  useEffect(() => {
+    const query = typed.trim();
+    if (query === filter.query) return undefined;
+    const timer = setTimeout(() => onChange({ ...filter, query }), DISPLAY.searchDelay);
+    return () => clearTimeout(timer);
+  }, [typed, filter, onChange]);
+
+  return (
+    <View style={styles.filters}>
+      <Line style={[styles.search, { backgroundColor: palette.card }]}>
+        <Icon name="search" tone="muted" />
+        <TextInput
+          aria-label={say('history.search')}
+          placeholder={say('history.search')}
+          placeholderTextColor={palette.muted}
+          value={typed}
+          onChangeText={setTyped}
+          returnKeyType="search"
+          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+          style={[styles.input, { color: palette.text }]}
+          {...AS_TYPED}
+        />
+        {typed !== '' && (
+          <IconButton
+            label={say('history.clearSearch')}
+            icon="close-circle"
+            tone="muted"
+            size={20}
+            onPress={() => setTyped('')}
+          />
+        )}
+      </Line>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={say('history.formats')}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {[null, ...FORMAT_NAMES].map((format) => (
+          <Chip
+            key={format}
+            label={format ? FORMATS[format].label : say('history.allFormats')}
+            checked={format === filter.format}
+            onPress={() =>
+              onChange({ ...filter, format: format === filter.format ? null : format })
+            }
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: SPACE.md, paddingTop: SPACE.xs },
+  search: {
+    marginHorizontal: SPACE.lg,
+    paddingLeft: SPACE.md,
+    borderRadius: RADIUS.control,
+    boxShadow: SHADOW.row,
+  },
+  input: { ...TYPE.input, flex: 1, minWidth: 0, minHeight: 48 },
+  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+});

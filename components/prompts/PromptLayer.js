@@ -1,0 +1,57 @@
+// Lays dialogs, notices and progress over the screens. It is not a native modal, because iOS
+// cannot present the share sheet while one is closing.
+import { useEffect } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { SPACE, TAB_BAR_HEIGHT } from '../../constants/metrics';
+import { usePrompts } from '../../contexts/PromptContext';
+import Dialog from './Dialog';
+import { Notice, TaskProgress } from './Strips';
+
+export default function PromptLayer({ children }) {
+  const { dialogs, notice, tasks, progress } = useStore(usePrompts().state);
+  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + SPACE.md;
+  const dialog = dialogs.at(-1);
+  const covered = Boolean(dialog) || tasks.some((task) => task.blocking);
+
+  useEffect(() => {
+    if (!covered || Platform.OS !== 'android') return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      dialog?.close();
+      return true;
+    });
+    return () => listener.remove();
+  }, [covered, dialog]);
+
+  return (
+    <>
+      <View
+        collapsable={false}
+        aria-hidden={covered}
+        inert={covered}
+        style={[styles.screens, covered && styles.covered]}
+      >
+        {children}
+      </View>
+      <View style={[styles.strips, { bottom }]}>
+        {notice && <Notice notice={notice} />}
+        {tasks[0]?.label && <TaskProgress task={tasks[0]} progress={progress} />}
+      </View>
+      {dialog && <Dialog key={dialog.key} dialog={dialog} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+  covered: { pointerEvents: 'none' },
+  strips: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    gap: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
+});

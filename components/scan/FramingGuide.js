@@ -1,0 +1,46 @@
+// Four brackets to aim with. A duplicate flashes them, and the screen's edge, amber.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+
+import { DISPLAY } from '../../constants/durations';
+import { useScannerState } from '../../contexts/CoreContext';
+import { usePalette } from '../../contexts/PaletteContext';
+import { useRecent } from '../../hooks/useRecent';
+
+const SIDE = 262;
+const BRACKETS = 'M6 46V6H46 M216 6H256V46 M256 216V256H216 M46 256H6V216';
+const LINE = { d: BRACKETS, fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
+
+export default function FramingGuide() {
+  const { aim, amber, glass } = usePalette();
+  const duplicateId = useScannerState((state) => state.lastDuplicateId);
+  const [idAtMount] = useState(duplicateId);
+  const flashing = useRecent(duplicateId, DISPLAY.duplicateFlash) && duplicateId !== idAtMount;
+
+  return (
+    <View
+      aria-hidden
+      testID={flashing ? 'guide-flashing' : 'guide'}
+      style={[styles.guide, { borderColor: flashing ? amber : 'transparent' }]}
+    >
+      <Svg width={SIDE} height={SIDE}>
+        {flashing && <Rect x={6} y={6} width={250} height={250} fill={amber} fillOpacity={0.4} />}
+        {/* The dark outline keeps it visible over a white label. */}
+        <Path {...LINE} stroke={glass} strokeWidth={flashing ? 11 : 7} />
+        <Path {...LINE} stroke={flashing ? amber : aim} strokeWidth={flashing ? 8 : 4} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  guide: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 8,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,33 @@
+// Says once that scans get no place, because location access is denied.
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useCore } from '../../contexts/CoreContext';
+import { say } from '../../locales';
+import Icon from '../Icon';
+import IconButton from '../IconButton';
+import Words from '../Words';
+import { Glass } from './Glass';
+
+export default function LocationBanner() {
+  const { dismissLocationBanner } = useCore().scanner;
+  useFocusEffect(useCallback(() => dismissLocationBanner, [dismissLocationBanner]));
+
+  return (
+    <Glass role="status" aria-live="polite" style={styles.banner}>
+      <Icon name="location-outline" tone="aim" />
+      <Words kind="label" tone="onGlass" style={styles.text}>
+        {say('scan.locationDenied')}
+      </Words>
+      <IconButton
+        label={say('common.dismiss')}
+        icon="close"
+        tone="onGlass"
+        onPress={dismissLocationBanner}
+      />
+    </Glass>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { paddingRight: 0 }, text: { flex: 1 } });

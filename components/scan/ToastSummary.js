@@ -1,0 +1,73 @@
+// What the toast says of a scan: its state in a word, an icon and a colour, then the code.
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { DISPLAY } from '../../constants/durations';
+import { FORMATS } from '../../constants/formats';
+import { MAX_LENGTH } from '../../constants/limits';
+import { SPACE } from '../../constants/metrics';
+import { say } from '../../locales';
+import { excerpt } from '../../utils/text';
+import { clockTime } from '../../utils/times';
+import Icon from '../Icon';
+import Line from '../Line';
+import Words from '../Words';
+
+export const OUTCOMES = {
+  saved: { icon: 'checkmark-circle', tone: 'success', ink: 'text', faint: 'muted' },
+  seenBefore: { icon: 'repeat', tone: 'accent', ink: 'text', faint: 'muted' },
+  duplicate: { icon: 'warning', tone: 'onAmber', ink: 'onAmber', faint: 'onAmber' },
+};
+
+export default function ToastSummary({ scan }) {
+  const { icon, tone, ink, faint } = OUTCOMES[scan.outcome];
+  const word = say(`scan.${scan.outcome}`);
+  const text = excerpt(scan.rawText, MAX_LENGTH.toastText);
+  const lastScanned =
+    scan.earlier &&
+    say('scan.lastScanned', { time: clockTime(scan.earlier.scannedAt, scan.scannedAt) });
+  const detail = [FORMATS[scan.format].label, lastScanned].filter(Boolean).join(' · ');
+
+  // Each scan rises into place, so that two alike are seen as two.
+  const arrival = useSharedValue(1);
+  const rising = useAnimatedStyle(() => ({
+    opacity: 0.3 + 0.7 * arrival.get(),
+    transform: [{ translateY: 16 * (1 - arrival.get()) }],
+  }));
+  useEffect(() => {
+    arrival.set(0);
+    arrival.set(withTiming(1, { duration: DISPLAY.toastEntrance }));
+    AccessibilityInfo.announceForAccessibility(`${word}. ${text}. ${detail}`);
+  }, [scan.id, arrival, word, text, detail]);
+
+  return (
+    <Animated.View style={[styles.summary, rising]}>
+      <Icon name={icon} size={40} tone={tone} />
+      <View style={styles.words}>
+        <Line wrap>
+          <Words kind="heading" tone={tone} maxFontSizeMultiplier={1.5}>
+            {word}
+          </Words>
+          {scan.earlier && (
+            <Words kind="heading" tone={ink} maxFontSizeMultiplier={1.5}>
+              {say('common.times', { count: scan.codeCount })}
+            </Words>
+          )}
+        </Line>
+        <Words kind="button" tone={ink} numberOfLines={3} maxFontSizeMultiplier={1.5}>
+          {text}
+        </Words>
+        <Words kind="label" tone={faint} maxFontSizeMultiplier={1.5}>
+          {detail}
+        </Words>
+      </View>
+      <Icon name="chevron-forward" tone={faint} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  words: { flex: 1, gap: 2 },
+});

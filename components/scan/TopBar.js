@@ -1,0 +1,81 @@
+// The counter, the torch, and the duplicate alert with its window.
+import { StyleSheet } from 'react-native';
+
+import { useScannerState } from '../../contexts/CoreContext';
+import { usePrompts } from '../../contexts/PromptContext';
+import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
+import { say } from '../../locales';
+import { WINDOW_PRESETS, windowLabel } from '../../utils/duplicateWindow';
+import Line from '../Line';
+import Words from '../Words';
+import { Glass, GlassButton } from './Glass';
+
+function Counter() {
+  const count = useScannerState((state) => state.count);
+  return (
+    <Glass style={styles.counter}>
+      <Words kind="title" tone="onGlass" centred maxFontSizeMultiplier={1.5} style={styles.count}>
+        {say('scan.counter', { count: String(count) })}
+      </Words>
+    </Glass>
+  );
+}
+
+export default function TopBar({ torch, onTorch }) {
+  const settings = useSettingsStore();
+  const { show } = usePrompts();
+  const alertOn = useSetting('duplicateAlert');
+  const window = windowLabel({
+    duplicateAnyTime: useSetting('duplicateAnyTime'),
+    duplicateWindowSec: useSetting('duplicateWindowSec'),
+  });
+
+  async function chooseWindow() {
+    const change = await show({
+      title: say('window.title'),
+      message: say('window.explanation'),
+      choices: WINDOW_PRESETS.map(({ label, change: value }) => ({
+        label,
+        value,
+        ...(label === window && { look: 'filled', icon: 'checkmark' }),
+      })),
+    });
+    if (change) settings.change(change);
+  }
+
+  return (
+    <Line wrap style={styles.bar}>
+      <Counter />
+      <Line style={styles.controls}>
+        <GlassButton
+          role="switch"
+          label={say('scan.torch')}
+          aria-checked={torch}
+          icon={torch ? 'flashlight' : 'flashlight-outline'}
+          tone={torch ? 'aim' : 'onGlass'}
+          onPress={() => onTorch(!torch)}
+        />
+        <GlassButton
+          role="switch"
+          label={say('scan.alert')}
+          aria-checked={alertOn}
+          icon={alertOn ? 'notifications' : 'notifications-off-outline'}
+          tone={alertOn ? 'amber' : 'onGlass'}
+          onPress={() => settings.change({ duplicateAlert: !alertOn })}
+        />
+        <GlassButton
+          text={window}
+          label={say('scan.windowButton', { window })}
+          onPress={chooseWindow}
+        />
+      </Line>
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { justifyContent: 'space-between', columnGap: 6, rowGap: 6 },
+  counter: { flexShrink: 1 },
+  count: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  controls: { marginLeft: 'auto', columnGap: 6 },
+});

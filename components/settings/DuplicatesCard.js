@@ -1,0 +1,63 @@
+// The duplicate alert and its window.
+import { useState } from 'react';
+
+import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
+import { say } from '../../locales';
+import { WINDOW_PRESETS, windowLabel, windowOf } from '../../utils/duplicateWindow';
+import { parseWindowSeconds } from '../../utils/settings';
+import Card from '../Card';
+import Choices from '../Choices';
+import Field from '../Field';
+import Words from '../Words';
+import SettingSwitch from './SettingSwitch';
+
+export default function DuplicatesCard() {
+  const { change } = useSettingsStore();
+  const duplicateWindowSec = useSetting('duplicateWindowSec');
+  const duplicateAnyTime = useSetting('duplicateAnyTime');
+  const current = windowLabel({ duplicateAnyTime, duplicateWindowSec });
+  // What is being typed, and the window from before the typing began.
+  const [typing, setTyping] = useState(null);
+  const invalid = typing !== null && parseWindowSeconds(typing.text) === null;
+
+  function type(text) {
+    const before = typing?.before ?? { duplicateAnyTime, duplicateWindowSec };
+    const seconds = parseWindowSeconds(text);
+    setTyping({ text, before });
+    // On the way to a refused 5000, the 500 must not stay in force.
+    change(seconds === null ? before : windowOf(seconds));
+  }
+
+  function choose(preset) {
+    setTyping(null);
+    change(preset.change);
+  }
+
+  return (
+    <Card title={say('settings.duplicates')}>
+      <SettingSwitch
+        name="duplicateAlert"
+        label={say('scan.alert')}
+        hint={say('settings.alertHint')}
+      />
+      <Choices
+        label={say('window.title')}
+        options={WINDOW_PRESETS}
+        value={WINDOW_PRESETS.find((preset) => preset.label === current)}
+        labelOf={(preset) => preset.label}
+        onChange={choose}
+      />
+      <Field
+        label={say('window.field')}
+        input="number"
+        value={typing?.text ?? (duplicateAnyTime ? '' : String(duplicateWindowSec))}
+        problem={invalid && say('window.invalid')}
+        onChangeText={type}
+        onBlur={() => !invalid && setTyping(null)}
+      />
+      <Words kind="caption" tone="muted">
+        {`${say('window.explanation')} ${say('settings.anyTimeHint')}`}
+      </Words>
+    </Card>
+  );
+}

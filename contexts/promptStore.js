@@ -1,0 +1,87 @@
+// What is laid over the app: dialogs, a passing notice, and the progress of long tasks.
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+
+import { say } from '../locales';
+import { explain } from '../services/failures';
+
+class Cancelled extends Error {}
+
+export function createPrompts() {
+  const state = createStore(() => ({ dialogs: [], notice: null, tasks: [], progress: null }));
+  const add = (list, item) => state.setState((now) => ({ [list]: [...now[list], item] }));
+  const drop = (list, item) =>
+    state.setState((now) => ({ [list]: now[list].filter((other) => other !== item) }));
+  let dialogCount = 0;
+  let lastTask = Promise.resolve();
+
+  /**
+   * Shows `{ title, message, content, input, choices, dismissLabel, swapped }`. Resolves to the chosen
+   * `value` (the text, with an `input`), or to undefined when dismissed.
+   */
+  const show = (description) =>
+    new Promise((resolve) => {
+      Keyboard.dismiss();
+      AccessibilityInfo.announceForAccessibility(description.title);
+      const dialog = {
+        ...description,
+        key: (dialogCount += 1),
+        close(value) {
+          drop('dialogs', dialog);
+          resolve(value);
+        },
+      };
+      add('dialogs', dialog);
+    });
+
+  const tell = (title, message) => show({ title, message, dismissLabel: say('common.ok') });
+
+  /** Runs `work`, and tells the user under `failure` if it throws. Resolves to whether it worked. */
+  async function report(failure, work) {
+    try {
+      await work();
+      return true;
+    } catch (error) {
+      if (!(error instanceof Cancelled)) tell(failure, explain(error));
+      return false;
+    }
+  }
+
+  return {
+    state,
+    show,
+    tell,
+    report,
+
+    /** For what destroys something. */
+    confirm: ({ action = say('common.delete'), ...description }) =>
+      show({ ...description, choices: [{ label: action, value: true, tone: 'danger' }] }),
+
+    notify(text) {
+      state.setState({ notice: { text } });
+      AccessibilityInfo.announceForAccessibility(text);
+    },
+
+    /**
+     * Like `report`, for long work, which tells `onProgress` its `{ done, total }`, or 'finished'.
+     * Tasks run one at a
+     * time, so that a deletion cannot thin out an export; a second tap on the same `key` is dropped.
+     */
+    async runTask({ key, label, failure, blocking, cancellable }, work) {
+      if (state.getState().tasks.some((other) => other.key === key)) return false;
+      let cancelled = false;
+      const task = { key, label, blocking, cancel: cancellable && (() => (cancelled = true)) };
+      function onProgress(progress) {
+        if (cancelled) throw new Cancelled();
+        state.setState({ progress });
+      }
+      add('tasks', task);
+      const running = lastTask.then(() => report(failure, () => work(onProgress)));
+      lastTask = running.then(() => {
+        state.setState({ progress: null });
+        drop('tasks', task);
+      });
+      return running;
+    },
+  };
+}

@@ -1,0 +1,50 @@
+// The History list: its pages from the database, and which sessions are folded.
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+
+import { useCore } from '../contexts/CoreContext';
+import { listItems, toggleFold } from '../utils/historyItems';
+
+export function useHistoryList(filter) {
+  const { store } = useCore();
+  // Kept out of the query's key: reading the loaded pages again keeps the list's place.
+  const foldingRef = useRef({ all: false, except: [] });
+  const [atEnd, setAtEnd] = useState(false);
+
+  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey: ['stored', 'history', filter],
+    async queryFn({ pageParam: cursor }) {
+      const folding = foldingRef.current;
+      return { ...(await store.browse.page({ filter, folding, cursor })), folding, filter };
+    },
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
+    placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
+  });
+
+  // Asking for a page during a refresh would cancel the refresh, so the wish waits for it.
+  useEffect(() => {
+    if (atEnd && !isFetching && hasNextPage) fetchNextPage().then(() => setAtEnd(false));
+  }, [atEnd, isFetching, hasNextPage, fetchNextPage]);
+
+  const refold = useCallback(
+    (change) => {
+      foldingRef.current = change(foldingRef.current);
+      refetch();
+    },
+    [refetch],
+  );
+
+  return {
+    items: useMemo(() => data && listItems(data.pages), [data]),
+    shownFilter: data?.pages[0].filter,
+    allFolded: data?.pages[0].folding.all ?? false,
+    error,
+    refetch,
+    loadMore: () => setAtEnd(hasNextPage),
+    toggleSession: useCallback((id) => refold((folding) => toggleFold(folding, id)), [refold]),
+    toggleAll: () => refold(({ all }) => ({ all: !all, except: [] })),
+  };
+}

@@ -1,0 +1,32 @@
+// The toast may be replaced under a finger. A press acts on the scan shown when it began.
+import { useRef } from 'react';
+
+// A browser's click comes a moment after the finger lifts.
+const CLICK_DELAY = 300;
+
+/** Returns `pressProps(action)`. `onHold` is told when a finger goes down and up. */
+export function usePressedScan(shown, onHold) {
+  const pressed = useRef(null);
+  const forgetting = useRef(null);
+
+  return (action) => ({
+    delayPressIn: 0,
+    onPressIn() {
+      clearTimeout(forgetting.current);
+      pressed.current = shown;
+      onHold(true);
+    },
+    onPressOut() {
+      forgetting.current = setTimeout(() => {
+        pressed.current = null;
+        onHold(false);
+      }, CLICK_DELAY);
+    },
+    onPress() {
+      // A screen reader presses without a finger.
+      const scan = pressed.current ?? shown;
+      pressed.current = null;
+      action(scan);
+    },
+  });
+}

@@ -1,0 +1,15 @@
+// Time-limited states.
+import { useEffect, useState } from 'react';
+
+/** True for `milliseconds` after `value` last changed. */
+export function useRecent(value, milliseconds) {
+  const [expired, setExpired] = useState(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setExpired({ value }), milliseconds);
+    return () => {
+      clearTimeout(timer);
+      setExpired(null);
+    };
+  }, [value, milliseconds]);
+  return expired === null || expired.value !== value;
+}

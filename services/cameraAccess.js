@@ -1,0 +1,6 @@
+// The camera permission.
+import { Camera } from 'expo-camera';
+
+export const readCameraAccess = () => Camera.getCameraPermissionsAsync();
+
+export const askCameraAccess = () => Camera.requestCameraPermissionsAsync();

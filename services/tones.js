@@ -1,0 +1,23 @@
+// The two optional tones.
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+
+import { attempt } from '../utils/deadline';
+
+let players = null;
+
+/** Loads the tones, so that the first one is not late. */
+export function prepareTones() {
+  if (players) return;
+  // Whoever turned sound on wants it with the ringer off too, and over their music.
+  attempt(() => setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }));
+  players = {
+    scan: createAudioPlayer(require('../assets/tones/scan.wav')),
+    duplicate: createAudioPlayer(require('../assets/tones/duplicate.wav')),
+  };
+}
+
+export async function playTone(name) {
+  prepareTones();
+  await players[name].seekTo(0);
+  players[name].play();
+}
