@@ -18,6 +18,7 @@ import { SettingsProvider } from '../contexts/SettingsContext';
 import { say } from '../locales';
 import Button from './Button';
 import Placeholder from './Placeholder';
+import './platformSetup';
 import PromptLayer from './prompts/PromptLayer';
 import TroubleWatch from './prompts/TroubleWatch';
 import QrPainter from './QrPainter';

@@ -25,7 +25,7 @@ export const DISPLAY = {
   toast: 5 * SECOND,
   toastEntrance: 200,
   duplicateFlash: 1200,
-  notice: 4 * SECOND,
+  notice: 3500,
   progressDelay: 300,
   searchDelay: 200,
 };

@@ -10,6 +10,7 @@ export function useHistoryList(filter) {
   const { store } = useCore();
   // Kept out of the query's key: reading the loaded pages again keeps the list's place.
   const foldingRef = useRef({ all: false, except: [] });
+  const focused = useIsFocused();
   const [atEnd, setAtEnd] = useState(false);
 
   const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
@@ -21,13 +22,13 @@ export function useHistoryList(filter) {
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     placeholderData: keepPreviousData,
-    enabled: useIsFocused(),
+    enabled: focused,
   });
 
   // Asking for a page during a refresh would cancel the refresh, so the wish waits for it.
   useEffect(() => {
-    if (atEnd && !isFetching && hasNextPage) fetchNextPage().then(() => setAtEnd(false));
-  }, [atEnd, isFetching, hasNextPage, fetchNextPage]);
+    if (atEnd && focused && !isFetching && hasNextPage) fetchNextPage().then(() => setAtEnd(false));
+  }, [atEnd, focused, isFetching, hasNextPage, fetchNextPage]);
 
   const refold = useCallback(
     (change) => {

@@ -45,6 +45,7 @@ export default {
   },
   missing: {
     page: 'Page not found',
+    link: 'This link leads to no screen of the app',
     scan: 'Scan not found',
     code: 'Code not found',
     session: 'Session not found',

@@ -33,8 +33,8 @@ export function normaliseSighting(event) {
     if (upc) return { format: 'upc_a', rawText: upc[1] };
   }
   // Readers differ on whether they pass GS1's leading marker on.
-  const text = content.replace(format === 'code128' ? /^(\]C1)?\x1D?/ : /^\x1D/, '');
-  return text ? { format, rawText: storable(text) } : null;
+  const rawText = storable(content.replace(format === 'code128' ? /^(\]C1)?\x1D?/ : /^\x1D/, ''));
+  return rawText ? { format, rawText } : null;
 }
 
 /** The types to ask a camera for. iOS and the browser read UPC-A only as EAN-13. */

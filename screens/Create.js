@@ -1,6 +1,7 @@
 // The Create tab: the form for a new QR code, and the codes made so far.
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import CodeFields from '../components/create/CodeFields';
 import CodeRow from '../components/create/CodeRow';
@@ -15,6 +16,7 @@ import { SPACE } from '../constants/metrics';
 import { usePrompts } from '../contexts/PromptContext';
 import { useCodeActions } from '../hooks/useCodeActions';
 import { useCodeForm } from '../hooks/useCodeForm';
+import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { useStored } from '../hooks/useStored';
 import { say } from '../locales';
 import { EMPTY_DRAFT, isSameCode } from '../utils/codeDraft';
@@ -25,6 +27,8 @@ export default function Create() {
   const form = useCodeForm(EMPTY_DRAFT);
   const actions = useCodeActions();
   const { notify } = usePrompts();
+  const typing = useKeyboardShown();
+  const { top } = useSafeAreaInsets();
   const [alsoToPhotos, setAlsoToPhotos] = useState(false);
   const codes = useStored(['codes'], ({ store }) => store.codes.list());
 
@@ -35,8 +39,9 @@ export default function Create() {
   }
 
   return (
-    <Page>
-      <PageTitle title={say('tabs.create')} />
+    <Page style={typing && { paddingTop: top }}>
+      {/* On a small phone, the form needs the title's room while the keyboard is up. */}
+      {!typing && <PageTitle title={say('tabs.create')} />}
       <PreviewBar form={form} onSave={save} onShare={actions.share} />
       <FlatList
         data={codes.data}

@@ -7,8 +7,8 @@ import { say } from '../locales';
 export default function NotFound() {
   return (
     <Page>
-      <HeaderBar title={say('common.back')} />
-      <Placeholder icon="help-circle-outline" title={say('missing.page')} />
+      <HeaderBar title={say('missing.page')} />
+      <Placeholder icon="help-circle-outline" title={say('missing.link')} />
     </Page>
   );
 }

@@ -9,8 +9,15 @@ const FIRST_PICTURE = 0x2400;
 const CHARACTER =
   /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D[^])*/gu;
 
-/** SQLite's bindings cut text at NUL, and UTF-8 cannot hold a lone surrogate. */
-export const storable = (text) => text.replaceAll('\0', '\u2400').replace(LONE_SURROGATE, '\uFFFD');
+/**
+ * Text that every SQLite binding gives back unchanged. Some cut it at NUL or drop a leading
+ * byte-order mark, and UTF-8 cannot hold a lone surrogate.
+ */
+export const storable = (text) =>
+  text
+    .replace(/^\uFEFF+/, '')
+    .replaceAll('\0', '\u2400')
+    .replace(LONE_SURROGATE, '\uFFFD');
 
 /** Shows control characters, such as GS1's separator, as their Unicode pictures. */
 export const showControls = (text) =>

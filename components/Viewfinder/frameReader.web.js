@@ -1,10 +1,11 @@
 // Sends each video frame to the decoding worker, and reports its codes as a phone's camera does.
 import wasmAddress from 'zxing-wasm/reader/zxing_reader.wasm';
 
+import { attempt } from '../../utils/deadline';
+
 // A short queue, so that one slow frame does not cost the next ones.
 const MOST_IN_FLIGHT = 3;
 
-// Started with the page, so that scanning works if the connection goes before the camera opens.
 const worker = new Worker(new URL('./decoder.web', window.location.href));
 worker.postMessage({ wasmAddress });
 
@@ -38,10 +39,12 @@ export function readFrames(video, { onSighting, onReady, onFault }) {
   async function readFrame() {
     if (stopped) return;
     video.requestVideoFrameCallback(readFrame);
-    if (waiting.length >= MOST_IN_FLIGHT) return;
+    // The first callback can come before the video has a frame to give.
+    const frame = waiting.length < MOST_IN_FLIGHT && (await attempt(() => new VideoFrame(video)));
+    if (!frame) return;
     const listeners = awaitingFrame;
     awaitingFrame = [];
-    const { codes, failed } = await decode(new VideoFrame(video));
+    const { codes, failed } = await decode(frame);
     if (stopped) return;
     if (failed) {
       onFault();

@@ -30,7 +30,7 @@ export default function TypePicker({ value, onChange }) {
             style={[styles.tile, colours]}
           >
             <Icon name={icon} size={22} tone={checked ? 'onFilled' : 'accent'} />
-            <Words kind="label" tone={checked ? 'onFilled' : 'text'}>
+            <Words kind="label" tone={checked ? 'onFilled' : 'text'} maxFontSizeMultiplier={1.4}>
               {label}
             </Words>
           </Tap>
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    flexBasis: '30%',
     alignItems: 'center',
     padding: 6,
     borderWidth: 2,

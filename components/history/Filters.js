@@ -78,10 +78,11 @@ const styles = StyleSheet.create({
   filters: { gap: SPACE.md, paddingTop: SPACE.xs },
   search: {
     marginHorizontal: SPACE.lg,
+    columnGap: 0,
     paddingLeft: SPACE.md,
     borderRadius: RADIUS.control,
     boxShadow: SHADOW.row,
   },
-  input: { ...TYPE.input, flex: 1, minWidth: 0, minHeight: 48 },
+  input: { ...TYPE.input, flex: 1, minWidth: 0, minHeight: 48, paddingHorizontal: SPACE.sm },
   chips: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
 });

@@ -28,8 +28,9 @@ export default function SessionHeader({ session, checked, onFold, onMenu, onTogg
             {session.endedAt === null && <Badge label={say('session.open')} tone="success" />}
           </Line>
           <Words kind="caption" tone="muted">
-            {`${sessionSpan(session)} · ${scanCount(session.count)} · ${duplicates}`}
+            {sessionSpan(session)}
           </Words>
+          <Words kind="label" tone="muted">{`${scanCount(session.count)} · ${duplicates}`}</Words>
         </View>
       </Tap>
       {checked === undefined ? (

@@ -30,6 +30,7 @@ export default function SessionControls() {
           icon="stop"
           text={say('scan.endSession')}
           onPress={change(scanner.endSession)}
+          style={styles.end}
         />
       )}
     </Line>
@@ -37,6 +38,8 @@ export default function SessionControls() {
 }
 
 const styles = StyleSheet.create({
-  controls: { justifyContent: 'center', rowGap: 6, pointerEvents: 'box-none' },
+  controls: { rowGap: 6, pointerEvents: 'box-none' },
+  // On opposite sides, so that a double tap on one does not reach the other.
+  end: { marginLeft: 'auto' },
   button: { maxWidth: '100%' },
 });

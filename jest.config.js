@@ -1,0 +1,31 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const common = {
+  // p-timeout ships only as an ES module.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(p-timeout|'),
+  ),
+  moduleNameMapper: { '^expo-file-system$': '<rootDir>/tests/support/expoFileSystem.js' },
+};
+
+const phone = (platform) => ({
+  ...common,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/app/*.test.js'],
+  setupFiles: ['<rootDir>/tests/app/support/setup.js'],
+});
+
+module.exports = {
+  testTimeout: 120 * 1000,
+  projects: [
+    {
+      ...common,
+      displayName: 'core',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/tests/core/*.test.js'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,124 @@
+// The other native modules. What they were asked to do is noted in `phone`.
+import { File, Paths } from 'expo-file-system';
+
+import { disk } from '../../support/expoFileSystem';
+import { faulty, mayFail } from '../../support/faults';
+import { NativeDatabase, NativeStatement } from '../../support/nativeSqlite';
+
+export const phone = {
+  reset: () =>
+    Object.assign(phone, {
+      database: null,
+      storage: new Map(),
+      buzzes: [],
+      tones: [],
+      shared: [],
+      photos: [],
+      photoRequests: [],
+      photosAllowed: true,
+      locationAllowed: true,
+      watching: false,
+      awake: false,
+      clipboard: null,
+    }),
+};
+
+const withDefault = (exported) => ({ __esModule: true, default: exported });
+
+export const sqlite = withDefault({
+  get defaultDatabaseDirectory() {
+    return disk.root && disk.path('documents/SQLite');
+  },
+  ensureDatabasePathExistsAsync: faulty('database'),
+  NativeStatement,
+  NativeDatabase: class extends NativeDatabase {
+    async initAsync() {
+      await super.initAsync();
+      phone.database = this;
+    }
+  },
+});
+
+export const asyncStorage = withDefault({
+  multiGet: faulty('settings', (keys) => keys.map((key) => [key, phone.storage.get(key) ?? null])),
+  multiSet: faulty('settings', (pairs) => pairs.forEach((pair) => phone.storage.set(...pair))),
+});
+
+export const haptics = {
+  ImpactFeedbackStyle: { Medium: 'medium' },
+  NotificationFeedbackType: { Warning: 'warning' },
+  impactAsync: faulty('haptics', (style) => phone.buzzes.push(style)),
+  notificationAsync: faulty('haptics', (type) => phone.buzzes.push(type)),
+};
+
+let playerCount = 0;
+export const audio = {
+  setAudioModeAsync: faulty('sound'),
+  createAudioPlayer() {
+    const player = (playerCount += 1);
+    return { seekTo: faulty('sound'), play: () => phone.tones.push(player) };
+  },
+};
+
+export const clipboard = {
+  setStringAsync: faulty('clipboard', (text) => Boolean((phone.clipboard = text))),
+};
+
+export const keepAwake = {
+  activateKeepAwakeAsync: faulty('keepAwake', () => (phone.awake = true)),
+  deactivateKeepAwake: faulty('keepAwake', () => (phone.awake = false)),
+};
+
+const locationAnswer = faulty('location', () => ({ granted: phone.locationAllowed }));
+export const location = {
+  Accuracy: { High: 4 },
+  getForegroundPermissionsAsync: locationAnswer,
+  requestForegroundPermissionsAsync: locationAnswer,
+  getLastKnownPositionAsync: faulty('location', () => null),
+  getCurrentPositionAsync: faulty('location', () => ({
+    coords: { latitude: -33.86, longitude: 151.2, accuracy: 7.5 },
+  })),
+  watchPositionAsync: faulty('location', () => {
+    phone.watching = true;
+    return { remove: () => (phone.watching = false) };
+  }),
+};
+
+export const sharing = {
+  shareAsync: faulty('share', (uri, options) =>
+    phone.shared.push({ uri, ...options, content: disk.read(uri) }),
+  ),
+};
+
+export const mediaLibrary = {
+  requestPermissionsAsync: faulty('photos', (writeOnly) => {
+    phone.photoRequests.push({ writeOnly });
+    return { granted: phone.photosAllowed };
+  }),
+  Asset: { create: faulty('photos', (uri) => phone.photos.push(disk.read(uri))) },
+};
+
+// Its "image" is the list of steps that made it, as JSON. Like the real one, it leaves a cache file.
+export const manipulator = {
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+  ImageManipulator: {
+    manipulate() {
+      mayFail('manipulator');
+      const steps = {};
+      async function saveAsync({ format, compress }) {
+        const base64 = Buffer.from(JSON.stringify({ ...steps, format, compress })).toString(
+          'base64',
+        );
+        const file = new File(Paths.cache, 'ImageManipulator', `${Math.random()}.${format}`);
+        file.create({ intermediates: true });
+        return { uri: file.uri, base64 };
+      }
+      return {
+        crop: (crop) => Object.assign(steps, { crop }),
+        resize: (resize) => Object.assign(steps, { resize }),
+        renderAsync: faulty('manipulator', () => ({ saveAsync, release() {} })),
+        release() {},
+      };
+    },
+  },
+};

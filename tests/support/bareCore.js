@@ -1,0 +1,27 @@
+// The app's core on a database file in real time, with no devices: for kill tests and the benchmark.
+import { randomUUID } from 'node:crypto';
+
+import { assembleCore } from '../../contexts/assembleCore';
+import { deviceClock } from '../../services/clock';
+import { DEFAULT_SETTINGS } from '../../utils/settings';
+import { openTestConnection } from './connection';
+
+export async function startBareCore(path, { files, clock = deviceClock } = {}) {
+  const connection = await openTestConnection(path);
+  const values = { ...DEFAULT_SETTINGS, saveThumbnails: false };
+  const core = await assembleCore({
+    connection,
+    clock,
+    newId: randomUUID,
+    settings: { getState: () => values },
+    devices: { files, signal() {} },
+  });
+  core.scanner.setCamera({});
+
+  /** Sights a code until it is accepted, and resolves after the commit. */
+  function scan({ format, rawText }) {
+    const event = { type: format, data: rawText };
+    return core.scanner.sight(event) ?? core.scanner.sight(event);
+  }
+  return { ...core, connection, scan };
+}
