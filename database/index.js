@@ -14,9 +14,9 @@ export async function openStore(connection, newId) {
   await enqueue(prepareDatabase);
 
   const listeners = [];
-  const announce = (change) => listeners.forEach((listener) => listener(change));
-  const write = (change, job) => enqueue(job).finally(() => announce(change));
-  const access = { enqueue, write, announce };
+  const write = (change, job) =>
+    enqueue(job).finally(() => listeners.forEach((listener) => listener(change)));
+  const access = { enqueue, write };
   const { sessions, settleExpiry } = createSessionStore(access);
 
   return {

@@ -102,6 +102,8 @@ export async function prepareDatabase(db) {
     PRAGMA foreign_keys = ON;
     PRAGMA secure_delete = ON;
     PRAGMA temp_store = MEMORY;
+    PRAGMA cache_size = -32768; -- KiB, at most: it holds the indexes of 100,000 scans.
+    PRAGMA journal_size_limit = 8388608;
   `);
   for (let done = version; done < MIGRATIONS.length; done += 1) {
     await db.transaction(() => db.exec(`${MIGRATIONS[done]}; PRAGMA user_version = ${done + 1}`));

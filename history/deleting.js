@@ -2,6 +2,8 @@
 import { attempt, withDeadline } from '../utils/deadline';
 import { THUMBNAILS_FOLDER } from '../utils/filePaths';
 
+const FILES_PER_STEP = 500;
+
 export function createDeleter({ store, files }) {
   // The folder itself stays, since it carries iOS's no-backup mark.
   async function removeAllFiles() {
@@ -13,12 +15,15 @@ export function createDeleter({ store, files }) {
 
   return {
     /** Records go first. A file that will not go is an orphan for the next launch's sweep. */
-    removeScans: (scope, onProgress) =>
-      store.batches.remove(scope, async (scans, progress) => {
-        const paths = scans.map((scan) => scan.thumbnailPath).filter(Boolean);
-        if (paths.length > 0) await attempt(() => withDeadline(() => files.remove(paths)));
-        onProgress?.(progress);
-      }),
+    async removeScans(scope, onProgress) {
+      const paths = await store.batches.remove(scope);
+      await attempt(async () => {
+        for (let done = 0; done < paths.length; done += FILES_PER_STEP) {
+          onProgress?.({ done, total: paths.length });
+          await withDeadline(() => files.remove(paths.slice(done, done + FILES_PER_STEP)));
+        }
+      });
+    },
 
     async removeAllHistory() {
       // On a full disk, the files must make room before SQLite can write the deletion.

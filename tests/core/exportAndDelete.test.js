@@ -181,6 +181,17 @@ describe('deleting', () => {
     ]);
   });
 
+  test('after Delete all, scans are saved and counted as before', async () => {
+    const rig = await startRig();
+    await saveTexts(rig, ['gone']);
+    await rig.finish(rig.history.removeAllHistory());
+    const [first] = await saveTexts(rig, ['gone', 'new']);
+    await rig.history.removeScans({ seqs: [first.seq] });
+    expect(first).toMatchObject({ earlier: null, codeCount: 1 });
+    expect(rig.sessions()).toMatchObject([{ count: 1 }]);
+    expect(rig.sql('PRAGMA secure_delete')).toEqual([{ secure_delete: 1 }]);
+  });
+
   test('Delete all says so when files will not go', async () => {
     const rig = await startRig();
     await rig.hold(qr('one'));
