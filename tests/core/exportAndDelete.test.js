@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { thumbnailPathOf } from '../../utils/filePaths';
 import { storable } from '../../utils/text';

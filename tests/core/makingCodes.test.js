@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_PAYLOAD } from '../../constants/limits';
 import { checkDraft, EMPTY_DRAFT } from '../../utils/codeDraft';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { planThumbnail } from '../../utils/crop';
 import { disk } from '../support/expoFileSystem';

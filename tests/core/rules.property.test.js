@@ -1,5 +1,5 @@
 // Random use of the scanner, against a plain statement of its rules.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { delay, startRig } from './rig';
 
