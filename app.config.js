@@ -32,6 +32,7 @@ module.exports = {
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
+    ['expo-navigation-bar', { enforceContrast: false }],
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: '#0066D6' },

@@ -1,4 +1,5 @@
 // A labelled text input with its error. `input` picks the keyboard.
+import { useEffect, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { RADIUS, SPACE, TARGET } from '../constants/metrics';
@@ -27,14 +28,21 @@ const INPUTS = {
   multiline: { ...AS_TYPED, multiline: true },
 };
 
-export default function Field({ label, input = 'plain', problem, ...props }) {
+/** Each new `summons` focuses the input, which also scrolls it into view. */
+export default function Field({ label, input = 'plain', problem, summons, ...props }) {
   const palette = usePalette();
+  const inputRef = useRef(null);
+  useEffect(() => {
+    if (summons) inputRef.current.focus();
+  }, [summons]);
+
   return (
     <View style={styles.field}>
       <Words kind="label" tone="muted">
         {label}
       </Words>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         aria-invalid={Boolean(problem)}
         maxFontSizeMultiplier={LARGEST_TEXT_SCALE}

@@ -8,9 +8,11 @@ import { toExactPng } from '../services/imaging';
 import { withDeadline } from '../utils/deadline';
 import QrPicture from './QrPicture';
 
-const CANVAS = { width: QR_IMAGE.pixels, height: QR_IMAGE.pixels };
-// iOS draws at the view's size in points. Android draws in pixels, once the view has been shown.
-const SIDE = QR_IMAGE.pixels / (Platform.OS === 'android' ? PixelRatio.get() : 1);
+// The copy is about 1024 real pixels wide. iOS takes the canvas in points, and draws at the view's
+// size; Android and the browser take it in pixels.
+const SIDE = Math.ceil(QR_IMAGE.pixels / PixelRatio.get());
+const CANVAS_SIDE = Platform.OS === 'ios' ? SIDE : QR_IMAGE.pixels;
+const CANVAS = { width: CANVAS_SIDE, height: CANVAS_SIDE };
 
 export default function QrPainter({ children }) {
   const [job, setJob] = useState(null);

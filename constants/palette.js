@@ -1,7 +1,6 @@
 // Light and dark colours with the same keys. Text colours keep 4.5:1 on page, card, field and tint.
 const shared = {
   filled: '#0066D6',
-  filledDanger: '#D70015',
   onFilled: '#FFFFFF',
   amber: '#FF9F0A',
   onAmber: '#000000',
@@ -48,7 +47,7 @@ export const PALETTES = {
 };
 
 // Hex alpha suffixes: badges and secondary buttons are a colour at 8% with a 19% border.
-export const TINT = { fill: '14', well: '20', border: '30' };
+export const TINT = { fill: '14', border: '30' };
 
 export const SWATCHES = {
   black: '#000000',

@@ -1,4 +1,5 @@
 // The colours of the chosen theme, which follow the device live under "System".
+import { NavigationBar } from 'expo-navigation-bar';
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationTheme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -27,6 +28,7 @@ export function PaletteProvider({ children }) {
   const theme = useSetting('theme');
   const device = useColorScheme();
   const scheme = (theme === 'system' ? device : theme) === 'dark' ? 'dark' : 'light';
+  const barInk = scheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => {
     applyTheme(theme);
@@ -37,7 +39,8 @@ export function PaletteProvider({ children }) {
 
   return (
     <Context value={PALETTES[scheme]}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barInk} />
+      <NavigationBar style={barInk} />
       <NavigationTheme value={NAVIGATION_THEMES[scheme]}>{children}</NavigationTheme>
     </Context>
   );

@@ -16,7 +16,7 @@ export function createPrompts() {
   let lastTask = Promise.resolve();
 
   /**
-   * Shows `{ title, message, content, input, choices, dismissLabel, swapped }`. Resolves to the chosen
+   * Shows `{ title, message, content, input, choices, dismissLabel, swapped, lasting }`. Resolves to the chosen
    * `value` (the text, with an `input`), or to undefined when dismissed.
    */
   const show = (description) =>
@@ -34,7 +34,8 @@ export function createPrompts() {
       add('dialogs', dialog);
     });
 
-  const tell = (title, message) => show({ title, message, dismissLabel: say('common.ok') });
+  const tell = (title, message) =>
+    show({ title, message, dismissLabel: say('common.ok'), lasting: true });
 
   /** Runs `work`, and tells the user under `failure` if it throws. Resolves to whether it worked. */
   async function report(failure, work) {
@@ -52,6 +53,10 @@ export function createPrompts() {
     show,
     tell,
     report,
+
+    /** A question belongs to its screen, and goes with it. A `lasting` message stays. */
+    dropQuestions: () =>
+      state.getState().dialogs.forEach((dialog) => dialog.lasting || dialog.close()),
 
     /** For what destroys something. */
     confirm: ({ action = say('common.delete'), ...description }) =>

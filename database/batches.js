@@ -63,6 +63,8 @@ export function createBatchStore({ enqueue, write }) {
           // In one sweep, which leaves the trigger nothing to look up for each scan.
           if (!seqs) await db.run(`DELETE FROM codeCounts WHERE ${IN_SESSION}`, values);
           await db.run(`DELETE FROM scans WHERE ${where}`, values);
+          // The trigger leaves an open session, which would give its name to the next scans.
+          if (!seqs) await db.run('DELETE FROM sessions WHERE id = $sessionId', values);
         });
         return JSON.parse(paths);
       }),

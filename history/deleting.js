@@ -5,14 +5,6 @@ import { THUMBNAILS_FOLDER } from '../utils/filePaths';
 const FILES_PER_STEP = 500;
 
 export function createDeleter({ store, files }) {
-  // The folder itself stays, since it carries iOS's no-backup mark.
-  async function removeAllFiles() {
-    await withDeadline(() => files.clearTemporary());
-    for (const folder of await withDeadline(() => files.list(THUMBNAILS_FOLDER))) {
-      await withDeadline(() => files.removeFolder(`${THUMBNAILS_FOLDER}/${folder}`));
-    }
-  }
-
   return {
     /** Records go first. A file that will not go is an orphan for the next launch's sweep. */
     async removeScans(scope, onProgress) {
@@ -26,11 +18,12 @@ export function createDeleter({ store, files }) {
     },
 
     async removeAllHistory() {
-      // On a full disk, the files must make room before SQLite can write the deletion.
-      await attempt(removeAllFiles);
       await store.batches.erase();
-      // Catches a thumbnail that was on its way, and reports files that would not go.
-      await removeAllFiles();
+      await withDeadline(() => files.clearTemporary());
+      // The folder itself stays, since it carries iOS's no-backup mark.
+      for (const shard of await withDeadline(() => files.list(THUMBNAILS_FOLDER))) {
+        await withDeadline(() => files.removeFolder(`${THUMBNAILS_FOLDER}/${shard}`));
+      }
     },
   };
 }

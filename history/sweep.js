@@ -1,9 +1,7 @@
 // Removes what a kill or a failure left behind: temporary files, and images with no record.
 import { SWEEP } from '../constants/durations';
-import { attempt } from '../utils/deadline';
+import { attempt, rest } from '../utils/deadline';
 import { CODES_FOLDER, scanIdOfThumbnail, THUMBNAILS_FOLDER } from '../utils/filePaths';
-
-const rest = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
 async function sweepCodes({ store, files }) {
   const paths = (await files.list(CODES_FOLDER)).map((name) => `${CODES_FOLDER}/${name}`);

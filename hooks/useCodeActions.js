@@ -43,16 +43,20 @@ export function useCodeActions() {
 
     share: (code) => share({ key: 'code', label }, () => pngFile(code)),
 
-    saveToPhotos(code) {
+    /** Resolves to whether it was added. */
+    async saveToPhotos(code) {
       const failure = say('code.photosFailed');
+      let allowed = false;
       // Asked outside the task, since the user may take any time to answer.
-      return report(failure, async () => {
-        if (!(await askToAddPhotos())) return explainRefusal();
-        return runTask({ key: 'photos', label, failure }, async () => {
-          const file = await pngFile(code);
-          await withDeadline(() => addToPhotos(file));
-          notify(say('code.addedToPhotos'));
-        });
+      await report(failure, async () => {
+        allowed = await askToAddPhotos();
+        if (!allowed) await explainRefusal();
+      });
+      if (!allowed) return false;
+      return runTask({ key: 'photos', label, failure }, async () => {
+        const file = await pngFile(code);
+        await withDeadline(() => addToPhotos(file));
+        notify(say('code.addedToPhotos'));
       });
     },
   };

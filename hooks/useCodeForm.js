@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { checkDraft } from '../utils/codeDraft';
 import { hasProblems } from '../utils/validation';
 
-const UNTOUCHED = { submitted: false, left: [] };
+const UNTOUCHED = { refusal: null, left: [] };
 
 export function useCodeForm(initial) {
   const [draft, setDraft] = useState(initial);
@@ -13,7 +13,7 @@ export function useCodeForm(initial) {
   const { problems, urgent, code, drawing } = useMemo(() => checkDraft(draft), [draft]);
 
   const due = Object.entries(problems).filter(
-    ([name]) => touched.submitted || (touched.left.includes(name) && draft.fields[name]),
+    ([name]) => touched.refusal || (touched.left.includes(name) && draft.fields[name]),
   );
   const shown = { ...Object.fromEntries(due), ...urgent };
   const change = (values) => setDraft((now) => ({ ...now, ...values }));
@@ -23,6 +23,7 @@ export function useCodeForm(initial) {
     drawing,
     problems: shown,
     blocked: hasProblems(shown),
+    summonsFor: (name) => touched.refusal?.field === name && touched.refusal,
     change,
 
     // Fields are kept across types, so that a stray tap on a tile loses nothing.
@@ -38,9 +39,14 @@ export function useCodeForm(initial) {
 
     /** Calls `action(code)`, or shows every problem that stands in its way. */
     submit(action) {
+      if (!code) {
+        const all = { ...problems, ...urgent };
+        setTouched({ ...touched, refusal: { field: Object.keys(all).find((name) => all[name]) } });
+        return;
+      }
       Keyboard.dismiss();
-      setTouched(code ? UNTOUCHED : { ...touched, submitted: true });
-      if (code) action(code);
+      setTouched(UNTOUCHED);
+      action(code);
     },
   };
 }

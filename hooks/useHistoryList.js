@@ -6,17 +6,22 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useCore } from '../contexts/CoreContext';
 import { listItems, toggleFold } from '../utils/historyItems';
 
+const UNFOLDED = { all: false, except: [] };
+
+// A new search starts unfolded, so that its matches can be seen.
+const foldingUnder = (filter, chosen) => (chosen?.filter === filter ? chosen.folding : UNFOLDED);
+
 export function useHistoryList(filter) {
   const { store } = useCore();
   // Kept out of the query's key: reading the loaded pages again keeps the list's place.
-  const foldingRef = useRef({ all: false, except: [] });
+  const foldingRef = useRef(null);
   const focused = useIsFocused();
   const [atEnd, setAtEnd] = useState(false);
 
   const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: ['stored', 'history', filter],
     async queryFn({ pageParam: cursor }) {
-      const folding = foldingRef.current;
+      const folding = foldingUnder(filter, foldingRef.current);
       return { ...(await store.browse.page({ filter, folding, cursor })), folding, filter };
     },
     initialPageParam: null,
@@ -32,10 +37,10 @@ export function useHistoryList(filter) {
 
   const refold = useCallback(
     (change) => {
-      foldingRef.current = change(foldingRef.current);
+      foldingRef.current = { filter, folding: change(foldingUnder(filter, foldingRef.current)) };
       refetch();
     },
-    [refetch],
+    [filter, refetch],
   );
 
   return {

@@ -44,7 +44,9 @@ export function useSessionMenu() {
       message: `${sessionSpan(session)} · ${scanCount(session.count)}`,
       choices: [
         session.endedAt !== null && choice('session.resume', 'play-outline', resume),
-        choice('session.totals', 'calculator-outline', ({ id }) => router.push(`/totals/${id}`)),
+        choice('session.totals', 'calculator-outline', ({ id }) =>
+          router.navigate(`/totals/${id}`),
+        ),
         choice('session.rename', 'pencil-outline', rename),
         choice('session.shareCsv', 'share-outline', ({ id, name }) =>
           batches.shareCsv({ sessionId: id }, name),

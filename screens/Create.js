@@ -1,5 +1,5 @@
 // The Create tab: the form for a new QR code, and the codes made so far.
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,11 +31,14 @@ export default function Create() {
   const { top } = useSafeAreaInsets();
   const [alsoToPhotos, setAlsoToPhotos] = useState(false);
   const codes = useStored(['codes'], ({ store }) => store.codes.list());
+  const lastInPhotos = useRef(null);
 
   async function save(code) {
     if (codes.data?.some((saved) => isSameCode(saved, code))) notify(say('create.alreadySaved'));
     else if (!(await actions.save(code))) return;
-    if (alsoToPhotos) actions.saveToPhotos(code);
+    if (!alsoToPhotos || lastInPhotos.current === code) return;
+    lastInPhotos.current = code;
+    if (!(await actions.saveToPhotos(code))) lastInPhotos.current = null;
   }
 
   return (

@@ -6,10 +6,10 @@ import Badge from '../components/Badge';
 import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
 import Card from '../components/Card';
+import DeleteAction from '../components/DeleteAction';
 import LongText from '../components/detail/LongText';
 import Fact from '../components/Fact';
 import HeaderBar from '../components/HeaderBar';
-import IconButton from '../components/IconButton';
 import Line from '../components/Line';
 import Loaded from '../components/Loaded';
 import Page from '../components/Page';
@@ -21,7 +21,6 @@ import { RADIUS } from '../constants/metrics';
 import { useCore } from '../contexts/CoreContext';
 import { usePrompts } from '../contexts/PromptContext';
 import { useCodeActions } from '../hooks/useCodeActions';
-import { goBack } from '../hooks/useLeaving';
 import { useRouteId } from '../hooks/useRouteId';
 import { useStored } from '../hooks/useStored';
 import { say } from '../locales';
@@ -33,7 +32,7 @@ function Detail({ code }) {
     <PageScroll>
       <Tap
         aria-label={say('code.image')}
-        onPress={() => router.push(`/code/${code.id}/image`)}
+        onPress={() => router.navigate(`/code/${code.id}/image`)}
         style={styles.centre}
       >
         <StoredImage path={code.imagePath} icon="qr-code-outline" style={styles.image} />
@@ -55,7 +54,7 @@ function Detail({ code }) {
           <Button
             label={say('common.edit')}
             icon="create-outline"
-            onPress={() => router.push(`/code/${code.id}/edit`)}
+            onPress={() => router.navigate(`/code/${code.id}/edit`)}
           />
         </ButtonRow>
         <Button
@@ -72,16 +71,7 @@ export default function CreatedCodeDetail() {
   const id = useRouteId();
   const query = useStored(['code', id], ({ store }) => store.codes.get(id));
   const { history } = useCore();
-  const { confirm, report } = usePrompts();
-
-  async function remove() {
-    const sure = await confirm({
-      title: say('code.deleteTitle'),
-      message: say('code.deleteMessage'),
-    });
-    if (sure && (await report(say('errors.delete'), () => history.removeCode(query.data))))
-      goBack();
-  }
+  const { report } = usePrompts();
 
   return (
     <Page>
@@ -89,11 +79,10 @@ export default function CreatedCodeDetail() {
         title={say('code.title')}
         right={
           query.data && (
-            <IconButton
-              label={say('common.delete')}
-              icon="trash-outline"
-              tone="danger"
-              onPress={remove}
+            <DeleteAction
+              title={say('code.deleteTitle')}
+              message={say('code.deleteMessage')}
+              remove={() => report(say('errors.delete'), () => history.removeCode(query.data))}
             />
           )
         }

@@ -31,7 +31,7 @@ export default function History() {
   useScrollToTop(listRef);
 
   function clearFilters() {
-    setFilter(NO_FILTER);
+    setFilter({ ...NO_FILTER });
     setClearings(clearings + 1);
   }
 

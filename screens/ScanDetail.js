@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import Badge from '../components/Badge';
 import Card from '../components/Card';
+import DeleteAction from '../components/DeleteAction';
 import LongText from '../components/detail/LongText';
 import ScanActions from '../components/detail/ScanActions';
 import ScanFacts from '../components/detail/ScanFacts';
 import Fact from '../components/Fact';
 import HeaderBar from '../components/HeaderBar';
-import IconButton from '../components/IconButton';
 import Line from '../components/Line';
 import Loaded from '../components/Loaded';
 import Page from '../components/Page';
@@ -19,8 +19,6 @@ import Tap from '../components/Tap';
 import Words from '../components/Words';
 import { FORMATS } from '../constants/formats';
 import { RADIUS } from '../constants/metrics';
-import { usePrompts } from '../contexts/PromptContext';
-import { goBack } from '../hooks/useLeaving';
 import { useRouteId } from '../hooks/useRouteId';
 import { useScanBatches } from '../hooks/useScanBatches';
 import { useStored } from '../hooks/useStored';
@@ -41,7 +39,10 @@ function Detail({ scan, session, others }) {
   return (
     <PageScroll>
       {scan.thumbnailPath && (
-        <Tap aria-label={say('detail.photo')} onPress={() => router.push(`/scan/${scan.id}/photo`)}>
+        <Tap
+          aria-label={say('detail.photo')}
+          onPress={() => router.navigate(`/scan/${scan.id}/photo`)}
+        >
           <StoredImage path={scan.thumbnailPath} fit="contain" style={styles.photo} />
         </Tap>
       )}
@@ -73,14 +74,7 @@ function Detail({ scan, session, others }) {
 export default function ScanDetail() {
   const id = useRouteId();
   const query = useStored(['detail', id], ({ store }) => readDetail(store, id));
-  const { confirm } = usePrompts();
   const batches = useScanBatches();
-
-  async function remove() {
-    const { seq } = query.data.scan;
-    const sure = await confirm({ title: say('detail.deleteTitle'), message: say('common.noUndo') });
-    if (sure && (await batches.remove({ seqs: [seq] }))) goBack();
-  }
 
   return (
     <Page>
@@ -88,11 +82,10 @@ export default function ScanDetail() {
         title={say('detail.title')}
         right={
           query.data && (
-            <IconButton
-              label={say('common.delete')}
-              icon="trash-outline"
-              tone="danger"
-              onPress={remove}
+            <DeleteAction
+              title={say('detail.deleteTitle')}
+              message={say('common.noUndo')}
+              remove={() => batches.remove({ seqs: [query.data.scan.seq] })}
             />
           )
         }

@@ -1,14 +1,14 @@
 // Private files. Paths are relative to the documents folder; images travel as base64.
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { rest } from '../utils/deadline';
+
 const EXPORTS = 'exports';
 // The camera and the manipulator write to these, and never clean up.
 const TEMPORARY_FOLDERS = [EXPORTS, 'Camera', 'ImageManipulator'];
+// These calls block JavaScript, so long runs of them give way to scans.
 const REMOVALS_PER_TURN = 50;
 const NEARLY_FULL_BYTES = 1024 * 1024;
-
-// These calls block JavaScript, so long runs of them give way to scans.
-const giveWay = () => new Promise((resolve) => setTimeout(resolve));
 
 function removeIfThere(entry) {
   if (entry.exists) entry.delete();
@@ -38,13 +38,13 @@ export const files = {
   async remove(paths) {
     for (const [index, path] of paths.entries()) {
       removeIfThere(new File(Paths.document, path));
-      if ((index + 1) % REMOVALS_PER_TURN === 0) await giveWay();
+      if ((index + 1) % REMOVALS_PER_TURN === 0) await rest();
     }
   },
 
   async removeFolder(folder) {
     removeIfThere(new Directory(Paths.document, folder));
-    await giveWay();
+    await rest();
   },
 
   /** A file to share. It stays until the next launch, as a receiver may read it late. */

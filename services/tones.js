@@ -3,6 +3,9 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 import { attempt } from '../utils/deadline';
 
+// Otherwise iOS starts its audio session anew for each tone, which delays it.
+const OPTIONS = { keepAudioSessionActive: true };
+
 let players = null;
 
 /** Loads the tones, so that the first one is not late. */
@@ -11,8 +14,8 @@ export function prepareTones() {
   // Whoever turned sound on wants it with the ringer off too, and over their music.
   attempt(() => setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }));
   players = {
-    scan: createAudioPlayer(require('../assets/tones/scan.wav')),
-    duplicate: createAudioPlayer(require('../assets/tones/duplicate.wav')),
+    scan: createAudioPlayer(require('../assets/tones/scan.wav'), OPTIONS),
+    duplicate: createAudioPlayer(require('../assets/tones/duplicate.wav'), OPTIONS),
   };
 }
 

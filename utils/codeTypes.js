@@ -8,15 +8,19 @@ import { isBlank, lengthOf } from './text';
 // A rule's message is its key under create.problems.
 const rule = (...steps) => v.pipe(v.string(), ...steps);
 const trimmed = rule(v.trim());
-// Copying from a contacts app brings invisible direction marks along.
+// Copying from another app can bring invisible direction marks along.
 const tidied = v.transform((text) => text.replace(/\p{Cf}/gu, '').trim());
 
 const url = rule(
-  v.trim(),
+  tidied,
   v.regex(/^https?:\/\//i, 'urlStart'),
   v.regex(/^https?:\/\/[^\s/?#]\S*$/i, 'urlShape'),
 );
-const email = rule(tidied, v.regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'email'));
+const email = rule(
+  tidied,
+  v.transform((text) => text.replace(/^mailto:/i, '')),
+  v.regex(/^[^\s@<>,;:]+@[^\s@<>,;:.]+(\.[^\s@<>,;:.]+)+$/, 'email'),
+);
 const phone = rule(
   tidied,
   v.transform((text) => asciiDigits(text).replace(/\s/g, '').replace('＋', '+')),
@@ -105,8 +109,8 @@ export const CODE_TYPES = {
     icon: 'mail-outline',
     fields: [{ name: 'email', input: 'email', rule: email }],
     title: (values) => values.email,
-    // These would end the address, or start another, in a mailto: link.
-    payload: (values) => `mailto:${values.email.replace(/[%?#&,;]/g, encodeURIComponent)}`,
+    // These have a meaning of their own in a mailto: link.
+    payload: (values) => `mailto:${values.email.replace(/[%?#&]/g, encodeURIComponent)}`,
   },
   phone: {
     icon: 'call-outline',

@@ -1,4 +1,4 @@
-// Native calls can hang, so each one that is waited for has a time limit.
+// Waiting. Native calls can hang, so each one that is waited for has a time limit.
 import pTimeout from 'p-timeout';
 
 import { PATIENCE } from '../constants/durations';
@@ -7,6 +7,9 @@ import { say } from '../locales';
 /** `call` may return a value or a promise, or throw. */
 export const withDeadline = (call, milliseconds = PATIENCE.deviceCall) =>
   pTimeout((async () => call())(), { milliseconds, message: say('errors.noAnswer') });
+
+export const rest = (milliseconds = 0) =>
+  new Promise((resolve) => setTimeout(resolve, milliseconds));
 
 /** For extras, such as a buzz, whose failure must not reach the scan. Null when it fails. */
 export async function attempt(call) {

@@ -6,7 +6,8 @@ export function webLink(text) {
   if (!/^https?:\/\/[^\s\x00-\x1F]+$/i.test(address)) return null;
   try {
     const { href, host } = new URL(address);
-    return { href, host };
+    // A phone's URL class has no punycode, and a look-alike letter must not pass for the real one.
+    return { href, host: host.replace(/[^!-~]+/g, encodeURIComponent) };
   } catch {
     return null;
   }

@@ -1,6 +1,6 @@
 // The form in which text is searched. It is stored with each scan, so a change needs a migration.
 import { asciiDigits } from './digits';
-import { showControls, storable } from './text';
+import { onOneLine, storable } from './text';
 
 const PLAIN_ASCII = /^[ -~]*$/;
 const ACCENT = /(?=\p{Mn})\p{Diacritic}/gu;
@@ -11,7 +11,7 @@ const LOOKALIKE = new RegExp(`[${Object.keys(LOOKALIKES).join('')}]`, 'g');
 /** Folds to upper case, where ß meets SS and both Greek sigmas meet. */
 export function searchKey(text) {
   if (PLAIN_ASCII.test(text)) return text.toUpperCase();
-  return asciiDigits(showControls(storable(text)))
+  return asciiDigits(onOneLine(storable(text)))
     .normalize('NFKD')
     .replace(ACCENT, '')
     .toLowerCase()

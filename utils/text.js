@@ -25,12 +25,18 @@ export const showControls = (text) =>
     String.fromCharCode(FIRST_PICTURE + control.charCodeAt(0)),
   );
 
-/** Undoes `showControls` on an edited copy, for the controls that the original held. */
-export const restoreControls = (edited, original) =>
-  edited.replace(CONTROL_PICTURE, (picture) => {
+/** Gives an edited copy the original's controls back, and its CRLF, which inputs turn into LF. */
+export function restoreControls(edited, original) {
+  const restored = edited.replace(CONTROL_PICTURE, (picture) => {
     const control = String.fromCharCode(picture.charCodeAt(0) - FIRST_PICTURE);
     return original.includes(control) ? control : picture;
   });
+  const usesCrlf = original.includes('\r\n') && !/(^|[^\r])\n/.test(original);
+  return usesCrlf ? restored.replace(/\r?\n/g, '\r\n') : restored;
+}
+
+/** Text as a row shows it. */
+export const onOneLine = (text) => showControls(text).replace(/\r\n|[\r\n\t]/g, ' ');
 
 export const lengthOf = (text) => Array.from(text).length;
 
@@ -38,7 +44,7 @@ export const isBlank = (text) => text.trim() === '';
 
 /** The first `limit` characters on one line, with an ellipsis if there are more. */
 export function excerpt(text, limit) {
-  const line = showControls(text).replace(/\r\n|[\r\n\t]/g, ' ');
+  const line = onOneLine(text);
   if (line.length <= limit) return line;
   let characters = 0;
   for (const match of line.matchAll(CHARACTER)) {

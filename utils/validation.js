@@ -4,7 +4,7 @@ import { say } from '../locales';
 import { isBlank, lengthOf } from './text';
 
 /** A message, or undefined when the text fits. */
-export function lengthProblem(text, limit) {
+function lengthProblem(text, limit) {
   const length = lengthOf(text);
   return length > limit ? say('common.tooLong', { limit, length }) : undefined;
 }

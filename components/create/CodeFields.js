@@ -30,6 +30,7 @@ export default function CodeFields({ form, children }) {
               input={input}
               value={value}
               problem={problems[name]}
+              summons={form.summonsFor(name)}
               onChangeText={(text) => changeField(name, text)}
               onBlur={() => leaveField(name)}
             />
@@ -39,6 +40,7 @@ export default function CodeFields({ form, children }) {
           label={say('create.fields.label')}
           value={draft.label}
           problem={problems.label}
+          summons={form.summonsFor('label')}
           onChangeText={(label) => change({ label })}
         />
         {children}

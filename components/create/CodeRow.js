@@ -19,7 +19,7 @@ function CodeRow({ code }) {
       title={title}
       imagePath={code.imagePath}
       icon="qr-code-outline"
-      onPress={() => router.push(`/code/${code.id}`)}
+      onPress={() => router.navigate(`/code/${code.id}`)}
     >
       <Line wrap>
         <Badge label={say(`create.types.${code.type}`)} />

@@ -18,9 +18,7 @@ export default function PreviewBar({ form, onSave, onShare }) {
     <View style={[styles.bar, { borderColor: border }]}>
       <View style={[styles.preview, { backgroundColor: field, borderColor: border }]}>
         {drawing ? (
-          <View role="img" accessible aria-label={say('create.preview')}>
-            <QrPicture drawing={drawing} size={SIDE} />
-          </View>
+          <QrPicture drawing={drawing} size={SIDE} />
         ) : (
           <>
             <Icon

@@ -1,6 +1,6 @@
 // What can be done with one scan.
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { usePrompts } from '../../contexts/PromptContext';
 import { scanAsText } from '../../history/exporting';
@@ -33,11 +33,7 @@ export default function ScanActions({ scan }) {
     const drawing = drawingOfText(scan.text);
     show({
       title: say(drawing ? 'detail.showQr' : 'create.problems.tooMuch'),
-      content: drawing && (
-        <View role="img" accessible aria-label={say('create.preview')} style={styles.qr}>
-          <QrPicture drawing={drawing} size={qrSize} />
-        </View>
-      ),
+      content: drawing && <QrPicture drawing={drawing} size={qrSize} />,
       dismissLabel: say('common.close'),
     });
   }
@@ -62,12 +58,10 @@ export default function ScanActions({ scan }) {
         <Button
           label={say('common.edit')}
           icon="create-outline"
-          onPress={() => router.push(`/scan/${scan.id}/edit`)}
+          onPress={() => router.navigate(`/scan/${scan.id}/edit`)}
         />
       </ButtonRow>
       <Button label={say('detail.showQr')} icon="qr-code-outline" tone="text" onPress={showAsQr} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ qr: { alignSelf: 'center' } });

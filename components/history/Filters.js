@@ -64,9 +64,7 @@ export default function Filters({ filter, onChange }) {
             key={format}
             label={format ? FORMATS[format].label : say('history.allFormats')}
             checked={format === filter.format}
-            onPress={() =>
-              onChange({ ...filter, format: format === filter.format ? null : format })
-            }
+            onPress={() => format !== filter.format && onChange({ ...filter, format })}
           />
         ))}
       </ScrollView>

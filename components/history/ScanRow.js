@@ -37,7 +37,7 @@ function ScanRow({ scan, checked, onToggle }) {
       imagePath={scan.thumbnailPath}
       icon={format.linear ? 'barcode-outline' : 'qr-code-outline'}
       end={selecting && <Tick checked={checked} />}
-      onPress={() => (selecting ? onToggle(scan) : router.push(`/scan/${scan.id}`))}
+      onPress={() => (selecting ? onToggle(scan) : router.navigate(`/scan/${scan.id}`))}
       onLongPress={() => onToggle(scan)}
     >
       <Line wrap>

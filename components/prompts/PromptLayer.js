@@ -1,5 +1,6 @@
 // Lays dialogs, notices and progress over the screens. It is not a native modal, because iOS
 // cannot present the share sheet while one is closing.
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,10 +12,14 @@ import Dialog from './Dialog';
 import { Notice, TaskProgress } from './Strips';
 
 export default function PromptLayer({ children }) {
-  const { dialogs, notice, tasks, progress } = useStore(usePrompts().state);
+  const { state, dropQuestions } = usePrompts();
+  const { dialogs, notice, tasks, progress } = useStore(state);
   const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + SPACE.md;
   const dialog = dialogs.at(-1);
   const covered = Boolean(dialog) || tasks.some((task) => task.blocking);
+
+  const pathname = usePathname();
+  useEffect(() => dropQuestions, [pathname, dropQuestions]);
 
   useEffect(() => {
     if (!covered || Platform.OS !== 'android') return undefined;

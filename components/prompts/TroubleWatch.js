@@ -37,6 +37,7 @@ export default function TroubleWatch() {
       title: say('scan.storageFull'),
       content: <SaveFailure />,
       dismissLabel: say('common.dismiss'),
+      lasting: true,
     }).then(scanner.dismissFailure);
   }, [saveFailed, scanner, show]);
 

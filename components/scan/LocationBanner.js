@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useCore } from '../../contexts/CoreContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { say } from '../../locales';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
@@ -13,9 +14,10 @@ import { Glass } from './Glass';
 export default function LocationBanner() {
   const { dismissLocationBanner } = useCore().scanner;
   useFocusEffect(useCallback(() => dismissLocationBanner, [dismissLocationBanner]));
+  useAnnouncement(say('scan.locationDenied'));
 
   return (
-    <Glass role="status" aria-live="polite" style={styles.banner}>
+    <Glass role="status" style={styles.banner}>
       <Icon name="location-outline" tone="aim" />
       <Words kind="label" tone="onGlass" style={styles.text}>
         {say('scan.locationDenied')}

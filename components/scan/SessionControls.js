@@ -1,45 +1,38 @@
-// End session, and Continue last session.
-import { StyleSheet } from 'react-native';
+// End session, and Continue last session. Each has its own row, so a double tap cannot do both.
+import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '../../constants/metrics';
 import { useCore, useScannerState } from '../../contexts/CoreContext';
 import { usePrompts } from '../../contexts/PromptContext';
 import { say } from '../../locales';
-import Line from '../Line';
 import { GlassButton } from './Glass';
 
 export default function SessionControls() {
   const { scanner } = useCore();
   const { report } = usePrompts();
   const sessionOpen = useScannerState((state) => state.sessionOpen);
-  // Also offered after a stray first read was undone, which leaves an empty session open.
-  const last = useScannerState((state) => (state.count === 0 ? state.lastSession : null));
+  const last = useScannerState((state) => state.lastSession);
   const change = (action) => () => report(say('errors.change'), action);
 
   return (
-    <Line wrap style={styles.controls}>
-      {last && (
+    <View style={styles.controls}>
+      {!sessionOpen && last && (
         <GlassButton
           icon="play"
           text={say('scan.continueLast', { count: String(last.count) })}
           onPress={change(() => scanner.continueSession(last.id))}
-          style={styles.button}
         />
       )}
-      {sessionOpen && (
-        <GlassButton
-          icon="stop"
-          text={say('scan.endSession')}
-          onPress={change(scanner.endSession)}
-          style={styles.end}
-        />
-      )}
-    </Line>
+      <GlassButton
+        icon="stop"
+        text={say('scan.endSession')}
+        disabled={!sessionOpen}
+        onPress={change(scanner.endSession)}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { rowGap: 6, pointerEvents: 'box-none' },
-  // On opposite sides, so that a double tap on one does not reach the other.
-  end: { marginLeft: 'auto' },
-  button: { maxWidth: '100%' },
+  controls: { alignItems: 'center', gap: SPACE.sm, pointerEvents: 'box-none' },
 });

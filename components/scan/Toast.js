@@ -45,7 +45,7 @@ export default function Toast({ scan }) {
     <View role="alert" testID="toast" style={[styles.toast, colours]}>
       <Tap
         accessibilityHint={say('scan.openDetail')}
-        {...pressProps(({ id }) => router.push(`/scan/${id}`))}
+        {...pressProps(({ id }) => router.navigate(`/scan/${id}`))}
       >
         <ToastSummary scan={scan} />
       </Tap>

@@ -45,7 +45,9 @@ export default function TopBar({ torch, onTorch }) {
 
   return (
     <Line wrap style={styles.bar}>
-      <Counter />
+      <Line style={styles.counterRoom}>
+        <Counter />
+      </Line>
       <Line style={styles.controls}>
         <GlassButton
           role="switch"
@@ -75,6 +77,8 @@ export default function TopBar({ torch, onTorch }) {
 
 const styles = StyleSheet.create({
   bar: { justifyContent: 'space-between', columnGap: 6, rowGap: 6 },
+  // On a narrow screen the counter takes two lines, before the controls take a row of their own.
+  counterRoom: { flexGrow: 1, flexBasis: 104 },
   counter: { flexShrink: 1 },
   count: { flexShrink: 1, fontVariant: ['tabular-nums'] },
   controls: { marginLeft: 'auto', columnGap: 6 },

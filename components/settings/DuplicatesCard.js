@@ -1,5 +1,6 @@
 // The duplicate alert and its window.
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
 import { say } from '../../locales';
@@ -19,6 +20,8 @@ export default function DuplicatesCard() {
   // What is being typed, and the window from before the typing began.
   const [typing, setTyping] = useState(null);
   const invalid = typing !== null && parseWindowSeconds(typing.text) === null;
+  // The Scan screen changes the window too.
+  useFocusEffect(useCallback(() => () => setTyping(null), []));
 
   function type(text) {
     const before = typing?.before ?? { duplicateAnyTime, duplicateWindowSec };

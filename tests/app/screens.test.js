@@ -6,6 +6,7 @@ import { Linking, Platform } from 'react-native';
 import { parseCsv } from '../support/csv';
 import {
   disk,
+  fireEvent,
   goTo,
   hold,
   launch,
@@ -47,6 +48,11 @@ test.each(['sms:123?body=100%', 'javascript:alert(1)', 'file:///x'])(
   },
 );
 
+test('a look-alike host does not pass for the real one', async () => {
+  await openDetail('https://\u0435xample.org');
+  expect(screen.getByRole('button', { name: 'Open %D0%B5xample.org' })).toBeTruthy();
+});
+
 test('a separator shows as a symbol, and an edit keeps the real one', async () => {
   await openDetail('10LOT7\x1D21S42');
   expect(shows('10LOT7␝21S42')).toBe(true);
@@ -67,6 +73,15 @@ test('going back from an edit asks before dropping it', async () => {
     await press(answer);
   }
   expect([shows('Show as QR'), texts()]).toEqual([true, ['before']]);
+});
+
+test('two quick presses on Edit open one form', async () => {
+  await openDetail('before');
+  const edit = screen.getByRole('button', { name: 'Edit' });
+  act(() => [edit, edit].forEach((button) => fireEvent.press(button)));
+  await wait();
+  await press('Cancel');
+  expect(shows('Show as QR')).toBe(true);
 });
 
 test('a selection is shared as a CSV file, and deleted with its photos', async () => {

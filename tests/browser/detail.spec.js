@@ -85,6 +85,14 @@ test('Copy, Show as QR, the other scans of a code, and Delete', async ({ app, pa
   await expect(app.counter(1)).toBeVisible();
 });
 
+test("the browser's Back takes a question away with its screen", async ({ app, page }) => {
+  await openDetail(app, 'kept');
+  await app.button('Delete').click();
+  await page.goBack();
+  await expect(app.dialog).toBeHidden();
+  await expect(app.counter(1)).toBeVisible();
+});
+
 test('check 10: the viewer pinches to 5×, pans within the image, double-taps, and closes on a swipe', async ({
   app,
   page,

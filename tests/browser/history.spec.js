@@ -66,6 +66,8 @@ test('a long list pages in, recycles its rows, and keeps its place on return fro
   await app.button('Collapse all sessions').click();
   await app.button(/ 5 scans/).click();
   await expect(rows(app)).toHaveCount(5);
+  await app.field('Search scans').fill('manifest');
+  await expect(app.row(/^MANIFEST/).first()).toBeVisible();
 });
 
 test('a session is renamed, totalled, shared, continued, and deleted after a prompt', async ({

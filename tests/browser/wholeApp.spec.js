@@ -1,7 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { PNG } from 'pngjs';
 
 import { readQrPng } from './support/decoders';
+import { createDriver } from './support/driver';
 import { expect, qr, test } from './support/fixtures';
 import { tourApp } from './support/tour';
 
@@ -119,6 +120,21 @@ test('check 11: offline after loading, scanning, editing, creating and exporting
     'made offline',
   );
   expect(await app.exportAll()).toMatchObject([{ text: 'offline', note: 'no signal' }]);
+});
+
+test('a second tab says that history could not be opened, and opens it once the first has gone', async ({
+  app,
+  context,
+  baseURL,
+}) => {
+  await app.open();
+  await app.scan(qr('kept'));
+  const second = await createDriver(await context.newPage(), baseURL);
+  await second.open();
+  await expect(second.text('History could not be opened')).toBeVisible();
+  await app.page.close();
+  await second.button('Retry').click();
+  await expect(second.button('Continue last session (1)')).toBeVisible();
 });
 
 test('settings take effect at once and survive a reload', async ({ app, page }) => {

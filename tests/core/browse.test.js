@@ -24,6 +24,7 @@ test.each([
   ['مَخْزَن', 'مخزن', true],
   ['4006381', '٤٠٠٦', true],
   ["Bay's", 'bay’s', true],
+  ['Bay 4\r\ntop', 'bay 4 top', true],
   ['AX1', 'A_1', false],
   ['A_1', 'a_1', true],
   ['100 boxes', '100%', false],

@@ -62,6 +62,7 @@ test('awkward text is stored whole', async () => {
 test('a separator is shown as a symbol, and survives an edit', () => {
   expect(showControls(GS1)).toBe('011200123456789010LOT7␝21S42');
   expect(restoreControls('LOT8␝21␞', GS1)).toBe('LOT8\x1D21␞');
+  expect(restoreControls('N:B\nEND', 'N:A\r\nEND')).toBe('N:B\r\nEND');
 });
 
 test.each(['📦', '👩🏽‍🔧', '🇳🇿', 'e\u0301'])('an excerpt does not split %s at character 60', (last) => {

@@ -62,6 +62,16 @@ test('deleting 2 of 37 scans leaves 35 in the counter and the header', async () 
   expect((await rig.store.browse.page()).rows[0]).toMatchObject({ count: 35, text: 'N35' });
 });
 
+test('a deleted open session does not lend its name to the next scan', async () => {
+  const rig = await startRig();
+  await saveTexts(rig, ['old']);
+  const [{ id }] = rig.sessions();
+  await rig.store.sessions.rename(id, 'Aisle 4');
+  await rig.history.removeScans({ sessionId: id });
+  await saveTexts(rig, ['new']);
+  expect(rig.sessions()).toMatchObject([{ name: null, count: 1 }]);
+});
+
 test('an ended session goes with its last record, and order follows the latest scan left', async () => {
   const rig = await startRig();
   await saveTexts(rig, ['old']);

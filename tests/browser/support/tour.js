@@ -131,6 +131,14 @@ async function tourSettings(app, visit) {
 }
 
 async function tourTroubles(app, visit) {
+  await app.page.context().clearPermissions();
+  await app.page.evaluate(() => (window.testCamera.ground = '#101010'));
+  await app.page.context().grantPermissions(['camera']);
+  await app.goTo('Scan');
+  await app.scan(qr(RIGHT_TO_LEFT.repeat(2)));
+  await app.text(/saved without a place/).waitFor();
+  await visit('scan-dark-no-location');
+  await app.goTo('Settings');
   await app.page.evaluate(() => (window.testCamera.fault = 'NotReadableError'));
   await app.goTo('Scan');
   await app.text('Camera unavailable').waitFor();
