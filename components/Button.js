@@ -3,12 +3,21 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE } from '../constants/metrics';
 import { TINT } from '../constants/palette';
+import { TEXT_SCALE } from '../constants/typography';
 import { usePalette } from '../contexts/PaletteContext';
 import Icon from './Icon';
 import Tap from './Tap';
 import Words from './Words';
 
-export default function Button({ label, icon, look = 'tinted', tone = 'accent', style, ...props }) {
+export default function Button({
+  label,
+  icon,
+  look = 'tinted',
+  tone = 'accent',
+  largestScale = TEXT_SCALE.page,
+  style,
+  ...props
+}) {
   const palette = usePalette();
   const surface = {
     tinted: {
@@ -22,7 +31,13 @@ export default function Button({ label, icon, look = 'tinted', tone = 'accent', 
   return (
     <Tap aria-label={label} style={[styles.button, surface, style]} {...props}>
       {icon && <Icon name={icon} tone={ink} />}
-      <Words kind="button" tone={ink} centred style={styles.label}>
+      <Words
+        kind="button"
+        tone={ink}
+        centred
+        maxFontSizeMultiplier={look === 'plain' ? TEXT_SCALE.bar : largestScale}
+        style={styles.label}
+      >
         {label}
       </Words>
     </Tap>

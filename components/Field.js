@@ -3,10 +3,10 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { RADIUS, SPACE, TARGET } from '../constants/metrics';
-import { TYPE } from '../constants/typography';
+import { TEXT_SCALE, TYPE } from '../constants/typography';
 import { usePalette } from '../contexts/PaletteContext';
 import Problem from './Problem';
-import Words, { LARGEST_TEXT_SCALE } from './Words';
+import Words from './Words';
 
 // Turning spell checking off also stops iOS from curling quotes and joining dashes.
 export const AS_TYPED = {
@@ -45,7 +45,7 @@ export default function Field({ label, input = 'plain', problem, summons, ...pro
         ref={inputRef}
         aria-label={label}
         aria-invalid={Boolean(problem)}
-        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+        maxFontSizeMultiplier={TEXT_SCALE.page}
         style={[
           styles.input,
           INPUTS[input].multiline && styles.multiline,

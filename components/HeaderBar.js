@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE, TARGET } from '../constants/metrics';
+import { TEXT_SCALE } from '../constants/typography';
 import { usePalette } from '../contexts/PaletteContext';
 import { goBack } from '../hooks/useLeaving';
 import { say } from '../locales';
@@ -16,7 +17,14 @@ export default function HeaderBar({ title, left, right }) {
   return (
     <Line style={[styles.bar, { paddingTop, backgroundColor: card, borderColor: border }]}>
       {left ?? <IconButton label={say('common.back')} icon="chevron-back" onPress={goBack} />}
-      <Words kind="title" role="heading" centred numberOfLines={1} style={styles.title}>
+      <Words
+        kind="title"
+        role="heading"
+        centred
+        numberOfLines={1}
+        maxFontSizeMultiplier={TEXT_SCALE.bar}
+        style={styles.title}
+      >
         {title}
       </Words>
       {right ?? <View style={styles.spacer} />}

@@ -21,3 +21,6 @@ export const TYPE = {
   caption: style(13, 18, 400),
   badge: style(12, 16, 600),
 };
+
+// How far text follows the system's size: less where it must share a bar or leave the camera in view.
+export const TEXT_SCALE = { page: 2, overCamera: 1.5, bar: 1.3 };

@@ -14,7 +14,7 @@ import { files } from '../services/files';
 import { makeThumbnail } from '../services/imaging';
 import { position } from '../services/position';
 import { signal } from '../services/signal';
-import { openConnection, retryOpening } from '../services/sqlite';
+import { isOpenElsewhere, openConnection, retryOpening } from '../services/sqlite';
 import { attempt, withDeadline } from '../utils/deadline';
 import { assembleCore } from './assembleCore';
 import { requiredContext } from './requiredContext';
@@ -53,8 +53,10 @@ async function start(settings) {
   }
 }
 
-const whyNotOpened = (error) =>
-  error instanceof NewerDatabaseError ? say('startup.newer') : explain(error);
+function whyNotOpened(error) {
+  if (error instanceof NewerDatabaseError) return say('startup.newer');
+  return isOpenElsewhere(error) ? say('startup.otherTab') : explain(error);
+}
 
 /** `renderFailure(cause, retry)` is drawn when the database will not open. */
 export function CoreProvider({ renderFailure, children }) {

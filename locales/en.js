@@ -41,6 +41,7 @@ export default {
   startup: {
     failed: 'History could not be opened',
     untouched: 'Nothing has been deleted. {cause}',
+    otherTab: 'The app is open in another tab. Close that tab and retry.',
     newer: 'It was saved by a newer version of this app. Update the app to open it.',
   },
   missing: {

@@ -7,3 +7,6 @@ export const openConnection = () => openDatabaseAsync('history.db');
 
 /** The browser's SQLite worker cannot open anything after a failed start, until the page reloads. */
 export const retryOpening = (openAgain) => (Platform.OS === 'web' ? reloadAppAsync() : openAgain());
+
+/** A browser lets only one tab hold the file. */
+export const isOpenElsewhere = (error) => /NoModificationAllowedError/.test(error?.message);

@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/metrics';
+import { TEXT_SCALE } from '../../constants/typography';
 import { usePalette } from '../../contexts/PaletteContext';
 import { say } from '../../locales';
 import Button from '../Button';
@@ -30,7 +31,7 @@ export default function PreviewBar({ form, onSave, onShare }) {
               kind="caption"
               tone={blocked ? 'danger' : 'muted'}
               centred
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={TEXT_SCALE.bar}
               style={styles.hint}
             >
               {say(blocked ? 'create.previewBlocked' : 'create.previewEmpty')}

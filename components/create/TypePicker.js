@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/metrics';
+import { TEXT_SCALE } from '../../constants/typography';
 import { usePalette } from '../../contexts/PaletteContext';
 import { say } from '../../locales';
 import { CODE_TYPES } from '../../utils/codeTypes';
@@ -30,7 +31,11 @@ export default function TypePicker({ value, onChange }) {
             style={[styles.tile, colours]}
           >
             <Icon name={icon} size={22} tone={checked ? 'onFilled' : 'accent'} />
-            <Words kind="label" tone={checked ? 'onFilled' : 'text'} maxFontSizeMultiplier={1.4}>
+            <Words
+              kind="label"
+              tone={checked ? 'onFilled' : 'text'}
+              maxFontSizeMultiplier={TEXT_SCALE.bar}
+            >
               {label}
             </Words>
           </Tap>

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { DISPLAY } from '../../constants/durations';
 import { FORMAT_NAMES, FORMATS } from '../../constants/formats';
 import { RADIUS, SHADOW, SPACE } from '../../constants/metrics';
-import { TYPE } from '../../constants/typography';
+import { TEXT_SCALE, TYPE } from '../../constants/typography';
 import { usePalette } from '../../contexts/PaletteContext';
 import { say } from '../../locales';
 import Chip from '../Chip';
@@ -13,7 +13,6 @@ import { AS_TYPED } from '../Field';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Line from '../Line';
-import { LARGEST_TEXT_SCALE } from '../Words';
 
 export default function Filters({ filter, onChange }) {
   const palette = usePalette();
@@ -37,7 +36,7 @@ export default function Filters({ filter, onChange }) {
           value={typed}
           onChangeText={setTyped}
           returnKeyType="search"
-          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+          maxFontSizeMultiplier={TEXT_SCALE.page}
           style={[styles.input, { color: palette.text }]}
           {...AS_TYPED}
         />

@@ -3,6 +3,7 @@ import { BlurView } from 'expo-blur';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE, TARGET } from '../../constants/metrics';
+import { TEXT_SCALE } from '../../constants/typography';
 import { usePalette } from '../../contexts/PaletteContext';
 import Icon from '../Icon';
 import Tap from '../Tap';
@@ -28,7 +29,13 @@ export function GlassButton({ icon, text, label = text, tone = 'onGlass', style,
       <Glass style={!text && styles.round}>
         {icon && <Icon name={icon} tone={tone} />}
         {text && (
-          <Words kind="chip" tone={tone} centred maxFontSizeMultiplier={1.5} style={styles.text}>
+          <Words
+            kind="chip"
+            tone={tone}
+            centred
+            maxFontSizeMultiplier={TEXT_SCALE.overCamera}
+            style={styles.text}
+          >
             {text}
           </Words>
         )}

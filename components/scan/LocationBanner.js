@@ -3,6 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { TEXT_SCALE } from '../../constants/typography';
 import { useCore } from '../../contexts/CoreContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { say } from '../../locales';
@@ -19,7 +20,12 @@ export default function LocationBanner() {
   return (
     <Glass role="status" style={styles.banner}>
       <Icon name="location-outline" tone="aim" />
-      <Words kind="label" tone="onGlass" style={styles.text}>
+      <Words
+        kind="label"
+        tone="onGlass"
+        maxFontSizeMultiplier={TEXT_SCALE.overCamera}
+        style={styles.text}
+      >
         {say('scan.locationDenied')}
       </Words>
       <IconButton

@@ -5,6 +5,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { DISPLAY } from '../../constants/durations';
 import { RADIUS, SHADOW, SPACE } from '../../constants/metrics';
+import { TEXT_SCALE } from '../../constants/typography';
 import { useCore } from '../../contexts/CoreContext';
 import { usePalette } from '../../contexts/PaletteContext';
 import { usePrompts } from '../../contexts/PromptContext';
@@ -50,8 +51,20 @@ export default function Toast({ scan }) {
         <ToastSummary scan={scan} />
       </Tap>
       <ButtonRow>
-        <Button label={say('scan.undo')} icon="arrow-undo" tone={tone} {...pressProps(undo)} />
-        <Button label={say('scan.addOne')} icon="add" tone={tone} {...pressProps(scanner.addOne)} />
+        <Button
+          label={say('scan.undo')}
+          icon="arrow-undo"
+          tone={tone}
+          largestScale={TEXT_SCALE.overCamera}
+          {...pressProps(undo)}
+        />
+        <Button
+          label={say('scan.addOne')}
+          icon="add"
+          tone={tone}
+          largestScale={TEXT_SCALE.overCamera}
+          {...pressProps(scanner.addOne)}
+        />
       </ButtonRow>
     </View>
   );

@@ -7,6 +7,7 @@ import { DISPLAY } from '../../constants/durations';
 import { FORMATS } from '../../constants/formats';
 import { MAX_LENGTH } from '../../constants/limits';
 import { SPACE } from '../../constants/metrics';
+import { TEXT_SCALE } from '../../constants/typography';
 import { say } from '../../locales';
 import { excerpt } from '../../utils/text';
 import { clockTime } from '../../utils/times';
@@ -46,19 +47,24 @@ export default function ToastSummary({ scan }) {
       <Icon name={icon} size={40} tone={tone} />
       <View style={styles.words}>
         <Line wrap>
-          <Words kind="heading" tone={tone} maxFontSizeMultiplier={1.5}>
+          <Words kind="heading" tone={tone} maxFontSizeMultiplier={TEXT_SCALE.overCamera}>
             {word}
           </Words>
           {scan.earlier && (
-            <Words kind="heading" tone={ink} maxFontSizeMultiplier={1.5}>
+            <Words kind="heading" tone={ink} maxFontSizeMultiplier={TEXT_SCALE.overCamera}>
               {say('common.times', { count: scan.codeCount })}
             </Words>
           )}
         </Line>
-        <Words kind="button" tone={ink} numberOfLines={3} maxFontSizeMultiplier={1.5}>
+        <Words
+          kind="button"
+          tone={ink}
+          numberOfLines={3}
+          maxFontSizeMultiplier={TEXT_SCALE.overCamera}
+        >
           {text}
         </Words>
-        <Words kind="label" tone={faint} maxFontSizeMultiplier={1.5}>
+        <Words kind="label" tone={faint} maxFontSizeMultiplier={TEXT_SCALE.overCamera}>
           {detail}
         </Words>
       </View>

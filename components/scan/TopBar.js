@@ -1,6 +1,7 @@
 // The counter, the torch, and the duplicate alert with its window.
 import { StyleSheet } from 'react-native';
 
+import { TEXT_SCALE } from '../../constants/typography';
 import { useScannerState } from '../../contexts/CoreContext';
 import { usePrompts } from '../../contexts/PromptContext';
 import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
@@ -14,7 +15,13 @@ function Counter() {
   const count = useScannerState((state) => state.count);
   return (
     <Glass style={styles.counter}>
-      <Words kind="title" tone="onGlass" centred maxFontSizeMultiplier={1.5} style={styles.count}>
+      <Words
+        kind="title"
+        tone="onGlass"
+        centred
+        maxFontSizeMultiplier={TEXT_SCALE.overCamera}
+        style={styles.count}
+      >
         {say('scan.counter', { count: String(count) })}
       </Words>
     </Glass>
