@@ -1,15 +1,18 @@
 // The browser's camera wrapper. expo-camera shows the preview and takes stills; its own reader is
 // slow and loads from a CDN, so every frame goes to a bundled decoder.
 import { CameraView } from 'expo-camera';
-import { memo, useEffect, useImperativeHandle, useRef } from 'react';
+import { memo, useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { readFrames } from './frameReader.web';
+import { watchNextStream } from './lateStream.web';
 
 function Viewfinder({ ref, torch, onSighting, onReady, onFault }) {
   const frame = useRef(null);
   const camera = useRef(null);
   const reader = useRef(null);
+
+  useLayoutEffect(watchNextStream, []);
 
   useEffect(() => {
     // expo-camera says "ready" even after a failure, so readiness is the first frame decoded.

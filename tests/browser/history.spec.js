@@ -1,6 +1,6 @@
 import { bundleForNode } from '../support/bundleForNode';
 import { expect, qr, test } from './support/fixtures';
-import { databaseFilesHold, replaceDatabase, storedImages } from './support/storage';
+import { databaseFilesHold, replaceDatabase, storedImages, tapIntoSqlite } from './support/storage';
 
 const { seedDatabase } = require(bundleForNode('tests/support/workload.js'));
 
@@ -129,6 +129,28 @@ test('select-all reaches rows that are not loaded, for a session and for a searc
   await app.answer('Delete');
   await expect(app.text('No matching scans')).toBeVisible();
   expect(await app.exportAll()).toEqual(all.filter((row) => !bins.includes(row)));
+});
+
+test('a long export shows its progress, and a cancelled one shares nothing', async ({
+  app,
+  page,
+}) => {
+  const runSql = await tapIntoSqlite(page);
+  const downloads = [];
+  page.on('download', (download) => downloads.push(download));
+  await openHistory(app, 3);
+  await app.goTo('Settings');
+  await app.text('3 scans in 1 session').waitFor();
+  // Keeps the database busy for some seconds.
+  await runSql(
+    'WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n LIMIT 1e7) SELECT count(*) FROM n',
+  );
+  await app.button('Export all history').click();
+  await expect(app.text(/^Exporting/)).toBeVisible();
+  await app.button('Cancel').click();
+  await expect(app.text(/^Exporting/)).toBeHidden({ timeout: 60000 });
+  expect(downloads).toEqual([]);
+  await expect(app.dialog).toBeHidden();
 });
 
 test('Delete all history asks twice, and leaves no text and no scan image', async ({

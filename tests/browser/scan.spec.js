@@ -129,6 +129,15 @@ for (const fault of ['NotReadableError', 'hang']) {
   });
 }
 
+test('a camera that opens after Scan was left is switched off', async ({ app, page }) => {
+  await app.open('/history');
+  await page.evaluate(() => (window.testCamera.fault = 'slow'));
+  await app.goTo('Scan');
+  await page.locator('video').waitFor();
+  await app.goTo('History');
+  await expect.poll(() => camera(page)).toEqual({ opened: 1, live: 0 });
+});
+
 test('with no camera, the sample codes scan', async ({ app, page, context }) => {
   await context.clearPermissions();
   await app.open();

@@ -19,7 +19,7 @@ export function ean13(number) {
   return digits + ((10 - (sum % 10)) % 10);
 }
 
-export const COMMON_CODE = { format: 'ean13', rawText: ean13(42) };
+const COMMON_CODE = { format: 'ean13', rawText: ean13(42) };
 
 /** Mixed payloads, of which one code makes up 5%. */
 export function mixedCodes(seed) {
