@@ -16,8 +16,8 @@ export function createPrompts() {
   let lastTask = Promise.resolve();
 
   /**
-   * Shows `{ title, message, content, input, choices, dismissLabel, swapped, lasting }`. Resolves to the chosen
-   * `value` (the text, with an `input`), or to undefined when dismissed.
+   * Shows `{ title, message, content, input, choices, dismissLabel, swapped, lasting }`. Resolves
+   * to the chosen `value` (the text, with an `input`), or to undefined when dismissed.
    */
   const show = (description) =>
     new Promise((resolve) => {
@@ -69,8 +69,8 @@ export function createPrompts() {
 
     /**
      * Like `report`, for long work, which tells `onProgress` its `{ done, total }`, or 'finished'.
-     * Tasks run one at a
-     * time, so that a deletion cannot thin out an export; a second tap on the same `key` is dropped.
+     * Tasks run one at a time, so that a deletion cannot thin out an export. A second tap on the
+     * same `key` is dropped.
      */
     async runTask({ key, label, failure, blocking, cancellable }, work) {
       if (state.getState().tasks.some((other) => other.key === key)) return false;

@@ -61,7 +61,7 @@ async function openSampleStream() {
 }
 
 export const sampleCodes = {
-  /** Takes the webcam's place, so that the same preview, decoder and stills are used. Returns how to stop. */
+  /** Takes the webcam's place, for the same preview, decoder and stills. Returns how to stop. */
   start() {
     const { getUserMedia } = navigator.mediaDevices;
     navigator.mediaDevices.getUserMedia = openSampleStream;
