@@ -1,11 +1,11 @@
 // Multi-select in History. It holds the chosen scans' sequence numbers, by session.
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
 import { useCore } from '../contexts/CoreContext';
 import { usePrompts } from '../contexts/PromptContext';
 import { say } from '../locales';
+import { useAndroidBack } from './useAndroidBack';
 
 const NONE = new Map();
 const wholeGroups = (matches) =>
@@ -31,16 +31,7 @@ export function useSelection(filter) {
   const stop = useCallback(() => setSelection(null), []);
 
   useFocusEffect(useCallback(() => stop, [stop]));
-  useFocusEffect(
-    useCallback(() => {
-      if (!active || Platform.OS !== 'android') return undefined;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        stop();
-        return true;
-      });
-      return () => listener.remove();
-    }, [active, stop]),
-  );
+  useAndroidBack(active, stop);
 
   const toggleScan = useCallback(
     ({ sessionId, seq }) =>

@@ -2,12 +2,13 @@
 // cannot present the share sheet while one is closing.
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { SPACE, TAB_BAR_HEIGHT } from '../../constants/metrics';
 import { usePrompts } from '../../contexts/PromptContext';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import Dialog from './Dialog';
 import { Notice, TaskProgress } from './Strips';
 
@@ -21,14 +22,7 @@ export default function PromptLayer({ children }) {
   const pathname = usePathname();
   useEffect(() => dropQuestions, [pathname, dropQuestions]);
 
-  useEffect(() => {
-    if (!covered || Platform.OS !== 'android') return undefined;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      dialog?.close();
-      return true;
-    });
-    return () => listener.remove();
-  }, [covered, dialog]);
+  useAndroidBack(covered, dialog?.close);
 
   return (
     <>
