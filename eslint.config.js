@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const TOOLING = ['*.config.js', 'plugins/**', 'scripts/**', 'tests/**', 'bench/**'];
@@ -34,15 +34,20 @@ const layer = (files, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [NETWORK_IMPORTS, ...patterns] }] },
 });
 const notFrom = (...names) => ({
-  regex: `^\\.\\./(${names.join('|')})(/|$)`,
-  message: 'This folder is in a lower layer.',
+  regex: `^(\\.\\./)+(${names.join('|')})(/|$)`,
+  message: 'This folder may not import that one: see docs/architecture.md.',
 });
 const PLAIN = {
   regex: '^(react|expo|@expo|@react|@shopify|@tanstack|zustand$)',
   message: 'The core is plain JavaScript: it is given its devices.',
 };
 const INTERFACE = ['app', 'screens', 'components', 'contexts', 'hooks'];
-const CORE = ['scanning', 'history', 'database'];
+const PARTS = ['scanning', 'history', 'lists', 'exchange', 'creating', 'database'];
+const BELOW_INTERFACE = ['core', ...PARTS, 'services'];
+const QUERY_KEYS = {
+  regex: '/useStoreQuery$|^@tanstack/',
+  message: 'Each query has a named hook.',
+};
 
 module.exports = defineConfig([
   { ignores: ['dist/', 'android/', 'ios/', '.expo/', 'test-results/'] },
@@ -51,6 +56,14 @@ module.exports = defineConfig([
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'no-undef': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
     },
   },
   {
@@ -69,12 +82,17 @@ module.exports = defineConfig([
       'no-restricted-imports': ['error', { patterns: [NETWORK_IMPORTS] }],
     },
   },
-  layer(
-    [...CORE, 'utils'].map((name) => `${name}/**`),
-    PLAIN,
-    notFrom(...INTERFACE, ...CORE, 'services'),
-  ),
-  layer(['services/**'], notFrom(...INTERFACE, ...CORE)),
+  layer(['app/**'], notFrom('hooks', 'core', ...PARTS, 'services')),
+  layer(['screens/**'], notFrom('app'), QUERY_KEYS),
+  layer(['components/**'], notFrom('app', 'screens')),
+  { ...layer(['components/**'], notFrom('app', 'screens'), QUERY_KEYS), ignores: ['**/use*.js'] },
   layer(['contexts/**', 'hooks/**'], notFrom('app', 'screens', 'components')),
+  layer(['core/**'], PLAIN, notFrom(...INTERFACE, 'services')),
+  layer(
+    [...PARTS, 'utils'].map((name) => `${name}/**`),
+    PLAIN,
+    notFrom(...INTERFACE, ...BELOW_INTERFACE),
+  ),
+  layer(['services/**'], notFrom(...INTERFACE, 'core', ...PARTS)),
   { files: TOOLING, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ]);

@@ -1,7 +1,7 @@
 // The stack above the tabs. Screens draw their own headers.
 import { Stack } from 'expo-router';
 
-import AppFrame from '../components/AppFrame';
+import AppProviders from '../components/root/AppProviders';
 
 // A screen opened by a link still has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -11,12 +11,12 @@ const VIEWER = { animation: 'fade', gestureEnabled: false };
 
 export default function StackLayout() {
   return (
-    <AppFrame>
+    <AppProviders>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="scan/[id]/photo" options={VIEWER} />
         <Stack.Screen name="code/[id]/image" options={VIEWER} />
       </Stack>
-    </AppFrame>
+    </AppProviders>
   );
 }

@@ -13,7 +13,7 @@ export const STILLS = { latestStart: 700, timeout: 5 * SECOND };
 
 export const POSITION = { oldestFix: 60 * SECOND, timeout: 5 * SECOND };
 
-export const PATIENCE = {
+export const TIMEOUTS = {
   cameraStart: 5 * SECOND,
   databaseOpen: 15 * SECOND,
   settings: 2 * SECOND,
@@ -30,4 +30,4 @@ export const DISPLAY = {
   searchDelay: 200,
 };
 
-export const SWEEP = { delay: 10 * SECOND, rest: 50 };
+export const SWEEP = { delay: 10 * SECOND, pause: 50 };

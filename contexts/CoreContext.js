@@ -5,9 +5,12 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
-import { PATIENCE } from '../constants/durations';
+import { TIMEOUTS } from '../constants/durations';
+import { createCore } from '../core/index';
 import { NewerDatabaseError } from '../database';
-import { say } from '../locales';
+import { t } from '../locales';
+import { requiredContext } from './requiredContext';
+import { useSettingsStore } from './SettingsContext';
 import { deviceClock } from '../services/clock';
 import { explain } from '../services/failures';
 import { files } from '../services/files';
@@ -15,10 +18,7 @@ import { makeThumbnail } from '../services/imaging';
 import { position } from '../services/position';
 import { signal } from '../services/signal';
 import { isOpenElsewhere, openConnection, retryOpening } from '../services/sqlite';
-import { attempt, withDeadline } from '../utils/deadline';
-import { assembleCore } from './assembleCore';
-import { requiredContext } from './requiredContext';
-import { useSettingsStore } from './SettingsContext';
+import { attempt, withTimeout } from '../utils/async';
 
 const [Context, useCore] = requiredContext('core');
 export { useCore };
@@ -34,9 +34,9 @@ const QUERY_DEFAULTS = {
 };
 
 async function start(settings) {
-  const connection = await withDeadline(openConnection, PATIENCE.databaseOpen);
+  const connection = await withTimeout(openConnection, TIMEOUTS.databaseOpen);
   try {
-    const core = await assembleCore({
+    const core = await createCore({
       connection,
       settings,
       devices: { files, position, signal, makeThumbnail },
@@ -54,8 +54,8 @@ async function start(settings) {
 }
 
 function whyNotOpened(error) {
-  if (error instanceof NewerDatabaseError) return say('startup.newer');
-  return isOpenElsewhere(error) ? say('startup.otherTab') : explain(error);
+  if (error instanceof NewerDatabaseError) return t('startup.newer');
+  return isOpenElsewhere(error) ? t('startup.otherTab') : explain(error);
 }
 
 /** `renderFailure(cause, retry)` is drawn when the database will not open. */

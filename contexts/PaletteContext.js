@@ -6,11 +6,11 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { PALETTES } from '../constants/palette';
-import { applyTheme } from '../services/system';
-import { attempt } from '../utils/deadline';
 import { requiredContext } from './requiredContext';
 import { useSetting } from './SettingsContext';
+import { PALETTES } from '../constants/palette';
+import { applyTheme } from '../services/system';
+import { attempt } from '../utils/async';
 
 const [Context, usePalette] = requiredContext('palette');
 export { usePalette };

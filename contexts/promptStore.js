@@ -2,7 +2,7 @@
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
-import { say } from '../locales';
+import { t } from '../locales';
 import { explain } from '../services/failures';
 
 class Cancelled extends Error {}
@@ -34,8 +34,8 @@ export function createPrompts() {
       add('dialogs', dialog);
     });
 
-  const tell = (title, message) =>
-    show({ title, message, dismissLabel: say('common.ok'), lasting: true });
+  const alert = (title, message) =>
+    show({ title, message, dismissLabel: t('common.ok'), lasting: true });
 
   /** Runs `work`, and tells the user under `failure` if it throws. Resolves to whether it worked. */
   async function report(failure, work) {
@@ -43,7 +43,7 @@ export function createPrompts() {
       await work();
       return true;
     } catch (error) {
-      if (!(error instanceof Cancelled)) tell(failure, explain(error));
+      if (!(error instanceof Cancelled)) alert(failure, explain(error));
       return false;
     }
   }
@@ -51,7 +51,7 @@ export function createPrompts() {
   return {
     state,
     show,
-    tell,
+    alert,
     report,
 
     /** A question belongs to its screen, and goes with it. A `lasting` message stays. */
@@ -59,7 +59,7 @@ export function createPrompts() {
       state.getState().dialogs.forEach((dialog) => dialog.lasting || dialog.close()),
 
     /** For what destroys something. */
-    confirm: ({ action = say('common.delete'), ...description }) =>
+    confirm: ({ action = t('common.delete'), ...description }) =>
       show({ ...description, choices: [{ label: action, value: true, tone: 'danger' }] }),
 
     notify(text) {

@@ -1,8 +1,8 @@
 // The live settings. Each has a key of its own, so one that is unreadable costs no other.
 import { createStore } from 'zustand/vanilla';
 
-import { PATIENCE } from '../constants/durations';
-import { attempt, withDeadline } from '../utils/deadline';
+import { TIMEOUTS } from '../constants/durations';
+import { attempt, withTimeout } from '../utils/async';
 import { DEFAULT_SETTINGS, parseSetting } from '../utils/settings';
 
 const NAMES = Object.keys(DEFAULT_SETTINGS);
@@ -11,7 +11,7 @@ const keyOf = (name) => `settings.${name}`;
 /** The state also holds `problem`: the key, under `errors`, of something to tell the user. */
 export async function loadSettings(storage) {
   const pairs = await attempt(() =>
-    withDeadline(() => storage.multiGet(NAMES.map(keyOf)), PATIENCE.settings),
+    withTimeout(() => storage.multiGet(NAMES.map(keyOf)), TIMEOUTS.settings),
   );
   const stored = new Map(pairs);
   const initial = { ...DEFAULT_SETTINGS, problem: pairs ? null : 'settingsUnread' };
@@ -31,7 +31,7 @@ export async function loadSettings(storage) {
       JSON.stringify(value),
     ]);
     try {
-      await withDeadline(() => storage.multiSet(entries), PATIENCE.settings);
+      await withTimeout(() => storage.multiSet(entries), TIMEOUTS.settings);
     } catch {
       store.setState({ problem: 'settingsUnsaved' });
     }

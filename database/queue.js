@@ -1,5 +1,5 @@
 // One ordered queue for all access to the connection. expo-sqlite orders nothing itself.
-import { attempt } from '../utils/deadline';
+import { attempt } from '../utils/async';
 
 function prefixed(values = {}) {
   const parameters = {};

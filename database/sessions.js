@@ -1,5 +1,5 @@
 // Opening, ending and naming sessions. Their counts are kept by the schema's triggers.
-import { attempt } from '../utils/deadline';
+import { attempt } from '../utils/async';
 import { storable } from '../utils/text';
 
 // With no time given, a session ends at its last scan.

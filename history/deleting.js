@@ -1,5 +1,5 @@
 // Deleting scans together with their files.
-import { attempt, withDeadline } from '../utils/deadline';
+import { attempt, withTimeout } from '../utils/async';
 import { THUMBNAILS_FOLDER } from '../utils/filePaths';
 
 const FILES_PER_STEP = 500;
@@ -12,17 +12,17 @@ export function createDeleter({ store, files }) {
       await attempt(async () => {
         for (let done = 0; done < paths.length; done += FILES_PER_STEP) {
           onProgress?.({ done, total: paths.length });
-          await withDeadline(() => files.remove(paths.slice(done, done + FILES_PER_STEP)));
+          await withTimeout(() => files.remove(paths.slice(done, done + FILES_PER_STEP)));
         }
       });
     },
 
     async removeAllHistory() {
       await store.batches.erase();
-      await withDeadline(() => files.clearTemporary());
+      await withTimeout(() => files.clearTemporary());
       // The folder itself stays, since it carries iOS's no-backup mark.
-      for (const shard of await withDeadline(() => files.list(THUMBNAILS_FOLDER))) {
-        await withDeadline(() => files.removeFolder(`${THUMBNAILS_FOLDER}/${shard}`));
+      for (const shard of await withTimeout(() => files.list(THUMBNAILS_FOLDER))) {
+        await withTimeout(() => files.removeFolder(`${THUMBNAILS_FOLDER}/${shard}`));
       }
     },
   };

@@ -1,15 +1,12 @@
-// Everything that spans records and files.
+// What spans scans and their files.
 import { createDeleter } from './deleting';
-import { createExporter } from './exporting';
-import { createImageKeeper } from './images';
 import { sweepLeftovers } from './sweep';
+import { saveScanPhoto } from './thumbnails';
 import { totalsOf } from './totals';
 
-/** `parts` is `{ store, files, clock, newId }`. */
 export const createHistory = (parts) => ({
-  ...createExporter(parts),
   ...createDeleter(parts),
-  ...createImageKeeper(parts),
-  totals: (sessionId) => totalsOf(parts.store, sessionId),
+  keepThumbnail: (scanId, jpeg) => saveScanPhoto(parts, scanId, jpeg),
+  totals: (sessionId, onProgress) => totalsOf(parts.store, sessionId, onProgress),
   sweep: () => sweepLeftovers(parts),
 });

@@ -1,6 +1,6 @@
 // Removes what a kill or a failure left behind: temporary files, and images with no record.
 import { SWEEP } from '../constants/durations';
-import { attempt, rest } from '../utils/deadline';
+import { attempt, sleep } from '../utils/async';
 import { CODES_FOLDER, scanIdOfThumbnail, THUMBNAILS_FOLDER } from '../utils/filePaths';
 
 async function sweepCodes({ store, files }) {
@@ -12,7 +12,7 @@ async function sweepCodes({ store, files }) {
 
 async function sweepThumbnails({ store, files }) {
   const settledSeq = await store.batches.latestSeq();
-  await rest(SWEEP.delay);
+  await sleep(SWEEP.delay);
   for (const shard of await files.list(THUMBNAILS_FOLDER)) {
     const folder = `${THUMBNAILS_FOLDER}/${shard}`;
     const names = new Map(
@@ -20,7 +20,7 @@ async function sweepThumbnails({ store, files }) {
     );
     const orphans = await store.batches.withoutThumbnail([...names.keys()], settledSeq);
     await files.remove(orphans.map((id) => `${folder}/${names.get(id)}`));
-    await rest(SWEEP.rest);
+    await sleep(SWEEP.pause);
   }
 }
 

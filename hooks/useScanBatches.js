@@ -1,21 +1,21 @@
 // Sharing and deleting many scans: a selection, a session, or all history.
 import { useCore } from '../contexts/CoreContext';
 import { usePrompts } from '../contexts/PromptContext';
-import { say } from '../locales';
+import { t } from '../locales';
 import { useSharing } from './useSharing';
 
 export function useScanBatches() {
-  const { history } = useCore();
+  const { history, exporter } = useCore();
   const { runTask } = usePrompts();
   const share = useSharing();
-  const label = say('history.exporting');
+  const label = t('history.exporting');
 
   const runDeletion = (work) =>
     runTask(
       {
         key: 'delete',
-        label: say('history.deleting'),
-        failure: say('errors.delete'),
+        label: t('history.deleting'),
+        failure: t('errors.delete'),
         blocking: true,
       },
       work,
@@ -24,15 +24,15 @@ export function useScanBatches() {
   return {
     shareCsv: (scope, sessionName) =>
       share({ key: `csv ${scope.sessionId ?? scope.seqs?.length}`, label }, (onProgress) =>
-        history.scansCsv(scope, { sessionName, onProgress }),
+        exporter.scansCsv(scope, { sessionName, onProgress }),
       ),
 
     shareTotals: ({ id, name }) =>
       share({ key: `totals ${id}`, label }, (onProgress) =>
-        history.totalsCsv(id, { sessionName: name, onProgress }),
+        exporter.totalsCsv(id, { sessionName: name, onProgress }),
       ),
 
-    shareAsText: ({ id }) => share({ key: `text ${id}` }, () => history.sessionText(id)),
+    shareAsText: ({ id }) => share({ key: `text ${id}` }, () => exporter.sessionText(id)),
 
     remove: (scope) => runDeletion((onProgress) => history.removeScans(scope, onProgress)),
 

@@ -1,14 +1,14 @@
 // Preparing something and handing it to the share sheet.
-import { PATIENCE } from '../constants/durations';
+import { TIMEOUTS } from '../constants/durations';
 import { usePrompts } from '../contexts/PromptContext';
-import { say } from '../locales';
+import { t } from '../locales';
 import { shareFile, shareText } from '../services/sharing';
-import { attempt, withDeadline } from '../utils/deadline';
+import { attempt, withTimeout } from '../utils/async';
 
 /** Returns `share({ key, label }, prepare)`. `prepare(onProgress)` gives a text or a file. */
 export function useSharing() {
   const { runTask, report } = usePrompts();
-  const failure = say('errors.share');
+  const failure = t('errors.share');
 
   return ({ key, label }, prepare) =>
     runTask({ key: `share ${key}`, label, failure, cancellable: true }, async (onProgress) => {
@@ -18,6 +18,6 @@ export function useSharing() {
         (typeof item === 'string' ? shareText : shareFile)(item),
       );
       // The sheet may stay open for any time. This waits only long enough to drop a double tap.
-      await attempt(() => withDeadline(() => sending, PATIENCE.shareSheet));
+      await attempt(() => withTimeout(() => sending, TIMEOUTS.shareSheet));
     });
 }

@@ -4,7 +4,7 @@ import en from './en';
 const grouped = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** An entry with `one` and `other` forms is chosen by `values.count`. */
-export function say(key, values = {}) {
+export function t(key, values = {}) {
   const entry = key.split('.').reduce((group, name) => group[name], en);
   const text = typeof entry === 'string' ? entry : entry[values.count === 1 ? 'one' : 'other'];
   return text.replace(/\{(\w+)\}/g, (_, name) =>

@@ -1,6 +1,6 @@
 // Finds where a scan was made: a recent fix, else one fresh fix, within one deadline.
 import { POSITION } from '../constants/durations';
-import { attempt, withDeadline } from '../utils/deadline';
+import { attempt, withTimeout } from '../utils/async';
 
 /** `position` gives `isAllowed()`, `lastKnown(maxAge)` and `current()`; `now` is the steady clock. */
 export function createLocator({ position, now }) {
@@ -25,5 +25,5 @@ export function createLocator({ position, now }) {
   }
 
   /** Resolves to the scan's location fields, or to null when there is no fix in time. */
-  return () => attempt(() => withDeadline(find, POSITION.timeout));
+  return () => attempt(() => withTimeout(find, POSITION.timeout));
 }

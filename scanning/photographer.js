@@ -1,13 +1,13 @@
 // Takes one still at a time for saved scans. No photo is better than the wrong item's.
 import { READING, STILLS } from '../constants/durations';
-import { attempt, withDeadline } from '../utils/deadline';
+import { attempt, withTimeout } from '../utils/async';
 
 /** `keep(scanId, still, bounds)` stores a still; `now` is the steady clock. */
 export function createPhotographer({ now, keep }) {
   const waiting = new Map();
   let camera = null;
   let busy = false;
-  // Counts each time that something else may have come into view.
+  // Goes up when another code appears or the camera changes.
   let scene = 0;
   const sceneLastSeenIn = new WeakMap();
   const isInScene = (read) => sceneLastSeenIn.get(read) === scene;
@@ -16,8 +16,8 @@ export function createPhotographer({ now, keep }) {
     const { bounds } = read;
     const taking = attempt(() => camera.takeStill());
     try {
-      const still = await withDeadline(() => taking, STILLS.timeout);
-      if (still && isInScene(read)) await withDeadline(() => keep(scanId, still, bounds));
+      const still = await withTimeout(() => taking, STILLS.timeout);
+      if (still && isInScene(read)) await withTimeout(() => keep(scanId, still, bounds));
     } finally {
       // Also reaches a still that arrives after its deadline.
       taking.then((still) => attempt(() => still?.release()));

@@ -1,7 +1,7 @@
 // Writes one record for a read, and patches its place in afterwards.
-import { attempt } from '../utils/deadline';
 import { createDuplicateJudge, outcomeOf } from './duplicates';
 import { createLocator } from './locator';
+import { attempt } from '../utils/async';
 
 export function createRecorder({ store, clock, now, newId, position, onLocationDenied }) {
   const judge = createDuplicateJudge(now);

@@ -1,19 +1,19 @@
 // The core job: sighting → normalise → confirm and debounce → one queued write → feedback.
 import { createStore } from 'zustand/vanilla';
 
-import { READING } from '../constants/durations';
-import { attempt } from '../utils/deadline';
 import { normaliseSighting } from './normalise';
 import { createPhotographer } from './photographer';
 import { createReadTracker } from './readTracker';
 import { createRecorder } from './recorder';
 import { createSteadyClock } from './steadyClock';
+import { READING } from '../constants/durations';
+import { attempt } from '../utils/async';
 
 /**
  * `devices` gives `signal(outcome, settings)`, `position`, `keepStill(scanId, still, bounds)` and
  * `removeScan(scan)`. `settings` gives `getState()` and `change(values)`.
  */
-export async function startScanner({ store, settings, devices, clock, newId }) {
+export async function startScanner({ store, settings, devices, history, clock, newId }) {
   const state = createStore(() => ({
     sessionOpen: false,
     count: 0,
@@ -27,7 +27,11 @@ export async function startScanner({ store, settings, devices, clock, newId }) {
   const steady = createSteadyClock(clock);
   const { now } = steady;
   const tracker = createReadTracker(now);
-  const photographer = createPhotographer({ now, keep: devices.keepStill });
+  const photographer = createPhotographer({
+    now,
+    keep: async (scanId, still, bounds) =>
+      history.keepThumbnail(scanId, await devices.makeThumbnail(still, bounds)),
+  });
   const { position } = devices;
   const record = createRecorder({ store, clock, now, newId, position, onLocationDenied });
   let camera = null;
@@ -102,7 +106,7 @@ export async function startScanner({ store, settings, devices, clock, newId }) {
     addOne: (toast) => save(toast.read, true),
 
     async undo(toast) {
-      await devices.removeScan(toast);
+      await history.removeScans({ seqs: [toast.seq] });
       clearToast(toast.id);
     },
 

@@ -6,20 +6,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import CodeFields from '../components/create/CodeFields';
 import CodeRow from '../components/create/CodeRow';
 import PreviewBar from '../components/create/PreviewBar';
-import Loaded from '../components/Loaded';
-import Page from '../components/Page';
-import PageTitle from '../components/PageTitle';
-import Placeholder from '../components/Placeholder';
-import SwitchRow from '../components/SwitchRow';
-import Words from '../components/Words';
+import { useCodeActions } from '../components/create/useCodeActions';
+import { useCodeForm } from '../components/create/useCodeForm';
+import { useCreatedCodes } from '../components/create/useCreatedCodes';
+import AppText from '../components/ui/AppText';
+import EmptyState from '../components/ui/EmptyState';
+import Page from '../components/ui/Page';
+import PageTitle from '../components/ui/PageTitle';
+import QueryState from '../components/ui/QueryState';
+import SwitchRow from '../components/ui/SwitchRow';
 import { SPACE } from '../constants/metrics';
 import { usePrompts } from '../contexts/PromptContext';
-import { useCodeActions } from '../hooks/useCodeActions';
-import { useCodeForm } from '../hooks/useCodeForm';
+import { EMPTY_DRAFT, isSameCode } from '../creating/draft';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
-import { useStored } from '../hooks/useStored';
-import { say } from '../locales';
-import { EMPTY_DRAFT, isSameCode } from '../utils/codeDraft';
+import { t } from '../locales';
 
 const renderRow = ({ item }) => <CodeRow code={item} />;
 
@@ -30,11 +30,11 @@ export default function Create() {
   const typing = useKeyboardShown();
   const { top } = useSafeAreaInsets();
   const [alsoToPhotos, setAlsoToPhotos] = useState(false);
-  const codes = useStored(['codes'], ({ store }) => store.codes.list());
+  const codes = useCreatedCodes();
   const lastInPhotos = useRef(null);
 
   async function save(code) {
-    if (codes.data?.some((saved) => isSameCode(saved, code))) notify(say('create.alreadySaved'));
+    if (codes.data?.some((saved) => isSameCode(saved, code))) notify(t('create.alreadySaved'));
     else if (!(await actions.save(code))) return;
     if (!alsoToPhotos || lastInPhotos.current === code) return;
     lastInPhotos.current = code;
@@ -44,7 +44,7 @@ export default function Create() {
   return (
     <Page style={typing && { paddingTop: top }}>
       {/* On a small phone, the form needs the title's room while the keyboard is up. */}
-      {!typing && <PageTitle title={say('tabs.create')} />}
+      {!typing && <PageTitle title={t('tabs.create')} />}
       <PreviewBar form={form} onSave={save} onShare={actions.share} />
       <FlatList
         data={codes.data}
@@ -58,20 +58,20 @@ export default function Create() {
           <View style={styles.form}>
             <CodeFields form={form}>
               <SwitchRow
-                label={say('create.alsoPhotos')}
+                label={t('create.alsoPhotos')}
                 value={alsoToPhotos}
                 onChange={setAlsoToPhotos}
               />
             </CodeFields>
-            <Words kind="heading" role="heading" aria-level={2} style={styles.listTitle}>
-              {say('create.listTitle')}
-            </Words>
+            <AppText variant="heading" role="heading" aria-level={2} style={styles.listTitle}>
+              {t('create.listTitle')}
+            </AppText>
           </View>
         }
         ListEmptyComponent={
-          <Loaded query={codes}>
-            {() => <Placeholder icon="qr-code-outline" title={say('create.listEmpty')} />}
-          </Loaded>
+          <QueryState query={codes}>
+            {() => <EmptyState icon="qr-code-outline" title={t('create.listEmpty')} />}
+          </QueryState>
         }
       />
     </Page>

@@ -2,63 +2,63 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import Badge from '../components/Badge';
-import Button from '../components/Button';
-import ButtonRow from '../components/ButtonRow';
-import Card from '../components/Card';
-import DeleteAction from '../components/DeleteAction';
-import LongText from '../components/detail/LongText';
-import Fact from '../components/Fact';
-import HeaderBar from '../components/HeaderBar';
-import Line from '../components/Line';
-import Loaded from '../components/Loaded';
-import Page from '../components/Page';
-import PageScroll from '../components/PageScroll';
-import StoredImage from '../components/StoredImage';
-import Tap from '../components/Tap';
-import Words from '../components/Words';
+import { useCodeActions } from '../components/create/useCodeActions';
+import { useCreatedCode } from '../components/create/useCreatedCodes';
+import AppText from '../components/ui/AppText';
+import Badge from '../components/ui/Badge';
+import Button from '../components/ui/Button';
+import ButtonRow from '../components/ui/ButtonRow';
+import Card from '../components/ui/Card';
+import DeleteButton from '../components/ui/DeleteButton';
+import DetailRow from '../components/ui/DetailRow';
+import HeaderBar from '../components/ui/HeaderBar';
+import LongText from '../components/ui/LongText';
+import Page from '../components/ui/Page';
+import PageScroll from '../components/ui/PageScroll';
+import QueryState from '../components/ui/QueryState';
+import Row from '../components/ui/Row';
+import StoredImage from '../components/ui/StoredImage';
+import Touchable from '../components/ui/Touchable';
 import { RADIUS } from '../constants/metrics';
 import { useCore } from '../contexts/CoreContext';
 import { usePrompts } from '../contexts/PromptContext';
-import { useCodeActions } from '../hooks/useCodeActions';
 import { useRouteId } from '../hooks/useRouteId';
-import { useStored } from '../hooks/useStored';
-import { say } from '../locales';
+import { t } from '../locales';
 import { fullTime } from '../utils/times';
 
 function Detail({ code }) {
   const actions = useCodeActions();
   return (
     <PageScroll>
-      <Tap
-        aria-label={say('code.image')}
+      <Touchable
+        aria-label={t('code.image')}
         onPress={() => router.navigate(`/code/${code.id}/image`)}
         style={styles.centre}
       >
         <StoredImage path={code.imagePath} icon="qr-code-outline" style={styles.image} />
-      </Tap>
+      </Touchable>
       <Card>
-        {code.label && <Words kind="heading">{code.label}</Words>}
-        <Line wrap>
-          <Badge label={say(`create.types.${code.type}`)} />
-          <Badge label={`${say('create.level')} ${code.ecLevel}`} tone="muted" />
-        </Line>
+        {code.label && <AppText variant="heading">{code.label}</AppText>}
+        <Row wrap>
+          <Badge label={t(`create.types.${code.type}`)} />
+          <Badge label={`${t('create.level')} ${code.ecLevel}`} tone="muted" />
+        </Row>
         <LongText text={code.payload} />
-        <Fact label={say('code.created')}>{fullTime(code.createdAt)}</Fact>
+        <DetailRow label={t('code.created')}>{fullTime(code.createdAt)}</DetailRow>
         <ButtonRow>
           <Button
-            label={say('common.share')}
+            label={t('common.share')}
             icon="share-outline"
             onPress={() => actions.share(code)}
           />
           <Button
-            label={say('common.edit')}
+            label={t('common.edit')}
             icon="create-outline"
             onPress={() => router.navigate(`/code/${code.id}/edit`)}
           />
         </ButtonRow>
         <Button
-          label={say('code.toPhotos')}
+          label={t('code.toPhotos')}
           icon="images-outline"
           onPress={() => actions.saveToPhotos(code)}
         />
@@ -69,27 +69,27 @@ function Detail({ code }) {
 
 export default function CreatedCodeDetail() {
   const id = useRouteId();
-  const query = useStored(['code', id], ({ store }) => store.codes.get(id));
-  const { history } = useCore();
+  const query = useCreatedCode(id);
+  const { codes } = useCore();
   const { report } = usePrompts();
 
   return (
     <Page>
       <HeaderBar
-        title={say('code.title')}
+        title={t('code.title')}
         right={
           query.data && (
-            <DeleteAction
-              title={say('code.deleteTitle')}
-              message={say('code.deleteMessage')}
-              remove={() => report(say('errors.delete'), () => history.removeCode(query.data))}
+            <DeleteButton
+              title={t('code.deleteTitle')}
+              message={t('code.deleteMessage')}
+              remove={() => report(t('errors.delete'), () => codes.remove(query.data))}
             />
           )
         }
       />
-      <Loaded query={query} missing={say('missing.code')}>
+      <QueryState query={query} missing={t('missing.code')}>
         {(code) => <Detail code={code} />}
-      </Loaded>
+      </QueryState>
     </Page>
   );
 }

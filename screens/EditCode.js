@@ -1,25 +1,25 @@
 // Changes a created code, in the form that made it.
 import { useState } from 'react';
 
-import Button from '../components/Button';
 import CodeFields from '../components/create/CodeFields';
 import PreviewBar from '../components/create/PreviewBar';
-import EditPage from '../components/EditPage';
-import HeaderBar from '../components/HeaderBar';
-import PageScroll from '../components/PageScroll';
-import { useCodeActions } from '../hooks/useCodeActions';
-import { useCodeForm } from '../hooks/useCodeForm';
-import { useLeaving } from '../hooks/useLeaving';
+import { useCodeActions } from '../components/create/useCodeActions';
+import { useCodeForm } from '../components/create/useCodeForm';
+import { useCreatedCode } from '../components/create/useCreatedCodes';
+import Button from '../components/ui/Button';
+import EditPage from '../components/ui/EditPage';
+import HeaderBar from '../components/ui/HeaderBar';
+import PageScroll from '../components/ui/PageScroll';
+import { draftOf } from '../creating/draft';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useRouteId } from '../hooks/useRouteId';
-import { useStored } from '../hooks/useStored';
-import { say } from '../locales';
-import { draftOf } from '../utils/codeDraft';
+import { t } from '../locales';
 
 function Form({ saved }) {
   const [initial] = useState(() => draftOf(saved));
   const form = useCodeForm(initial);
   const actions = useCodeActions();
-  const leave = useLeaving(form.draft !== initial);
+  const leave = useDiscardGuard(form.draft !== initial);
 
   async function save(code) {
     if (await actions.save(code, saved)) leave();
@@ -28,8 +28,8 @@ function Form({ saved }) {
   return (
     <>
       <HeaderBar
-        title={say('code.editTitle')}
-        left={<Button look="plain" label={say('common.cancel')} onPress={leave} />}
+        title={t('code.editTitle')}
+        left={<Button look="plain" label={t('common.cancel')} onPress={leave} />}
       />
       <PreviewBar form={form} onSave={save} onShare={actions.share} />
       <PageScroll>
@@ -41,9 +41,9 @@ function Form({ saved }) {
 
 export default function EditCode() {
   const id = useRouteId();
-  const query = useStored(['code', id], ({ store }) => store.codes.get(id));
+  const query = useCreatedCode(id);
   return (
-    <EditPage title={say('code.editTitle')} query={query} missing={say('missing.code')}>
+    <EditPage title={t('code.editTitle')} query={query} missing={t('missing.code')}>
       {(saved) => <Form saved={saved} />}
     </EditPage>
   );

@@ -1,18 +1,18 @@
 // Corrects a scan's text and adds a note. Save is in the header, where no keyboard covers it.
 import { useState } from 'react';
 
-import Button from '../components/Button';
-import Card from '../components/Card';
-import EditPage from '../components/EditPage';
-import Field from '../components/Field';
-import HeaderBar from '../components/HeaderBar';
-import PageScroll from '../components/PageScroll';
+import { useScan } from '../components/detail/useScan';
+import Button from '../components/ui/Button';
+import Card from '../components/ui/Card';
+import EditPage from '../components/ui/EditPage';
+import HeaderBar from '../components/ui/HeaderBar';
+import PageScroll from '../components/ui/PageScroll';
+import TextField from '../components/ui/TextField';
 import { useCore } from '../contexts/CoreContext';
 import { usePrompts } from '../contexts/PromptContext';
-import { useLeaving } from '../hooks/useLeaving';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useRouteId } from '../hooks/useRouteId';
-import { useStored } from '../hooks/useStored';
-import { say } from '../locales';
+import { t } from '../locales';
 import { isBlank, restoreControls, showControls, storable } from '../utils/text';
 import { hasProblems, scanEditProblems } from '../utils/validation';
 
@@ -29,13 +29,13 @@ function Form({ scan }) {
     : storable(restoreControls(typedText, scan.text + scan.rawText));
   const note = isBlank(typedNote) ? '' : storable(typedNote);
   const problems = scanEditProblems({ text, note }, scan.text);
-  const leave = useLeaving(!untouched || note !== scan.note);
+  const leave = useDiscardGuard(!untouched || note !== scan.note);
 
   async function save() {
     setSubmitted(true);
     if (hasProblems(problems)) return;
     if (
-      await report(say('errors.save'), () => store.scans.edit(scan.id, { text, note }, Date.now()))
+      await report(t('errors.save'), () => store.scans.edit(scan.id, { text, note }, Date.now()))
     ) {
       leave();
     }
@@ -44,21 +44,21 @@ function Form({ scan }) {
   return (
     <>
       <HeaderBar
-        title={say('editScan.title')}
-        left={<Button look="plain" label={say('common.cancel')} onPress={leave} />}
-        right={<Button look="plain" label={say('common.save')} onPress={save} />}
+        title={t('editScan.title')}
+        left={<Button look="plain" label={t('common.cancel')} onPress={leave} />}
+        right={<Button look="plain" label={t('common.save')} onPress={save} />}
       />
       <PageScroll>
         <Card>
-          <Field
-            label={say('editScan.text')}
+          <TextField
+            label={t('editScan.text')}
             input="multiline"
             value={typedText}
             problem={submitted && problems.text}
             onChangeText={setTypedText}
           />
-          <Field
-            label={say('editScan.note')}
+          <TextField
+            label={t('editScan.note')}
             input="prose"
             value={typedNote}
             problem={problems.note}
@@ -72,9 +72,9 @@ function Form({ scan }) {
 
 export default function EditScan() {
   const id = useRouteId();
-  const query = useStored(['scan', id], ({ store }) => store.scans.get(id));
+  const query = useScan(id);
   return (
-    <EditPage title={say('editScan.title')} query={query} missing={say('missing.scan')}>
+    <EditPage title={t('editScan.title')} query={query} missing={t('missing.scan')}>
       {(scan) => <Form scan={scan} />}
     </EditPage>
   );

@@ -10,12 +10,12 @@ import NoRows from '../components/history/NoRows';
 import ScanRow from '../components/history/ScanRow';
 import SelectionBar from '../components/history/SelectionBar';
 import SessionHeader from '../components/history/SessionHeader';
-import Loaded from '../components/Loaded';
-import Page from '../components/Page';
+import { useHistoryList } from '../components/history/useHistoryList';
+import { useSelection } from '../components/history/useSelection';
+import { useSessionMenu } from '../components/history/useSessionMenu';
+import Page from '../components/ui/Page';
+import QueryState from '../components/ui/QueryState';
 import { SPACE } from '../constants/metrics';
-import { useHistoryList } from '../hooks/useHistoryList';
-import { useSelection } from '../hooks/useSelection';
-import { useSessionMenu } from '../hooks/useSessionMenu';
 
 const NO_FILTER = { query: '', format: null };
 // Otherwise new scans would arrive out of sight, above the first row.
@@ -79,11 +79,11 @@ export default function History() {
         contentContainerStyle={styles.list}
         ListHeaderComponent={<Filters key={clearings} filter={filter} onChange={setFilter} />}
         ListEmptyComponent={
-          <Loaded query={{ data: list.shownFilter, error: list.error, refetch: list.refetch }}>
+          <QueryState query={{ data: list.shownFilter, error: list.error, refetch: list.refetch }}>
             {({ query, format }) => (
               <NoRows filtered={Boolean(query || format)} onClear={clearFilters} />
             )}
-          </Loaded>
+          </QueryState>
         }
       />
       {selection.active && <SelectionBar selection={selection} />}

@@ -1,41 +1,23 @@
 // A scan's photo or a created code, full screen. A route names the record, never a file.
 import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import LightStatusBar from '../components/LightStatusBar';
-import Loaded from '../components/Loaded';
-import { GlassButton } from '../components/scan/Glass';
-import ZoomableImage from '../components/ZoomableImage';
+import { GlassButton } from '../components/ui/Glass';
+import LightStatusBar from '../components/ui/LightStatusBar';
+import QueryState from '../components/ui/QueryState';
+import { useViewerImage } from '../components/viewer/useViewerImage';
+import ZoomableImage from '../components/viewer/ZoomableImage';
 import { SPACE } from '../constants/metrics';
 import { PALETTES } from '../constants/palette';
 import { AlwaysDark } from '../contexts/PaletteContext';
-import { goBack } from '../hooks/useLeaving';
 import { useRouteId } from '../hooks/useRouteId';
-import { useStored } from '../hooks/useStored';
-import { say } from '../locales';
-import { files } from '../services/files';
-import { withDeadline } from '../utils/deadline';
-
-const PATHS = {
-  scan: async (store, id) => (await store.scans.get(id))?.thumbnailPath,
-  code: async (store, id) => (await store.codes.get(id))?.imagePath,
-};
-
-async function readImage(path) {
-  const uri = path && (await files.uriOf(path));
-  if (!uri) return null;
-  const size = await new Promise((resolve, reject) => {
-    Image.getSize(uri, (width, height) => resolve({ width, height }), reject);
-  });
-  return { uri, size };
-}
+import { t } from '../locales';
+import { goBack } from '../services/navigation';
 
 export default function ImageViewer({ of }) {
   const id = useRouteId();
-  const query = useStored(['image', of, id], ({ store }) =>
-    withDeadline(async () => readImage(await PATHS[of](store, id))),
-  );
+  const query = useViewerImage(of, id);
   const [screen, setScreen] = useState(null);
   const top = useSafeAreaInsets().top + SPACE.md;
 
@@ -48,11 +30,11 @@ export default function ImageViewer({ of }) {
         }
       >
         <LightStatusBar />
-        <Loaded query={query} missing={say('missing.image')}>
+        <QueryState query={query} missing={t('missing.image')}>
           {(image) => screen && <ZoomableImage {...image} screen={screen} onClose={goBack} />}
-        </Loaded>
+        </QueryState>
         <GlassButton
-          label={say('common.close')}
+          label={t('common.close')}
           icon="close"
           onPress={goBack}
           style={[styles.close, { top }]}

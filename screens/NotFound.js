@@ -1,14 +1,14 @@
 // Where a link to no known screen ends up.
-import HeaderBar from '../components/HeaderBar';
-import Page from '../components/Page';
-import Placeholder from '../components/Placeholder';
-import { say } from '../locales';
+import EmptyState from '../components/ui/EmptyState';
+import HeaderBar from '../components/ui/HeaderBar';
+import Page from '../components/ui/Page';
+import { t } from '../locales';
 
 export default function NotFound() {
   return (
     <Page>
-      <HeaderBar title={say('missing.page')} />
-      <Placeholder icon="help-circle-outline" title={say('missing.link')} />
+      <HeaderBar title={t('missing.page')} />
+      <EmptyState icon="help-circle-outline" title={t('missing.link')} />
     </Page>
   );
 }

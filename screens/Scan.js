@@ -3,22 +3,22 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import LightStatusBar from '../components/LightStatusBar';
 import AccessRequest from '../components/scan/AccessRequest';
 import CameraStage from '../components/scan/CameraStage';
 import FramingGuide from '../components/scan/FramingGuide';
-import { GlassButton } from '../components/scan/Glass';
 import Overlay from '../components/scan/Overlay';
+import { useCameraAccess } from '../components/scan/useCameraAccess';
+import { GlassButton } from '../components/ui/Glass';
+import LightStatusBar from '../components/ui/LightStatusBar';
 import { sampleCodes } from '../components/Viewfinder/sampleCodes';
 import { PALETTES } from '../constants/palette';
 import { useCore } from '../contexts/CoreContext';
-import { useCameraAccess } from '../hooks/useCameraAccess';
-import { useShowing } from '../hooks/useShowing';
-import { say } from '../locales';
+import { useIsScreenActive } from '../hooks/useIsScreenActive';
+import { t } from '../locales';
 
 export default function Scan() {
   const { scanner } = useCore();
-  const showing = useShowing();
+  const showing = useIsScreenActive();
   const { access, ask } = useCameraAccess(showing);
   const [torch, setTorch] = useState(false);
   const [mounting, setMounting] = useState(0);
@@ -47,7 +47,7 @@ export default function Scan() {
       <Overlay torch={torch} onTorch={setTorch}>
         {sampleCodes && (
           <GlassButton
-            text={say(samples ? 'camera.stopSamples' : 'camera.useSamples')}
+            text={t(samples ? 'camera.stopSamples' : 'camera.useSamples')}
             onPress={toggleSamples}
             style={styles.samples}
           />

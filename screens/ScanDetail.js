@@ -2,68 +2,58 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import Badge from '../components/Badge';
-import Card from '../components/Card';
-import DeleteAction from '../components/DeleteAction';
-import LongText from '../components/detail/LongText';
 import ScanActions from '../components/detail/ScanActions';
 import ScanFacts from '../components/detail/ScanFacts';
-import Fact from '../components/Fact';
-import HeaderBar from '../components/HeaderBar';
-import Line from '../components/Line';
-import Loaded from '../components/Loaded';
-import Page from '../components/Page';
-import PageScroll from '../components/PageScroll';
-import StoredImage from '../components/StoredImage';
-import Tap from '../components/Tap';
-import Words from '../components/Words';
+import { useScanDetail } from '../components/detail/useScan';
+import AppText from '../components/ui/AppText';
+import Badge from '../components/ui/Badge';
+import Card from '../components/ui/Card';
+import DeleteButton from '../components/ui/DeleteButton';
+import DetailRow from '../components/ui/DetailRow';
+import HeaderBar from '../components/ui/HeaderBar';
+import LongText from '../components/ui/LongText';
+import Page from '../components/ui/Page';
+import PageScroll from '../components/ui/PageScroll';
+import QueryState from '../components/ui/QueryState';
+import Row from '../components/ui/Row';
+import StoredImage from '../components/ui/StoredImage';
+import Touchable from '../components/ui/Touchable';
 import { FORMATS } from '../constants/formats';
 import { RADIUS } from '../constants/metrics';
 import { useRouteId } from '../hooks/useRouteId';
 import { useScanBatches } from '../hooks/useScanBatches';
-import { useStored } from '../hooks/useStored';
-import { say } from '../locales';
+import { t } from '../locales';
 import { showControls } from '../utils/text';
-
-async function readDetail(store, id) {
-  const scan = await store.scans.get(id);
-  if (!scan) return null;
-  return {
-    scan,
-    session: await store.sessions.get(scan.sessionId),
-    others: await store.scans.othersLike(scan),
-  };
-}
 
 function Detail({ scan, session, others }) {
   return (
     <PageScroll>
       {scan.thumbnailPath && (
-        <Tap
-          aria-label={say('detail.photo')}
+        <Touchable
+          aria-label={t('detail.photo')}
           onPress={() => router.navigate(`/scan/${scan.id}/photo`)}
         >
           <StoredImage path={scan.thumbnailPath} fit="contain" style={styles.photo} />
-        </Tap>
+        </Touchable>
       )}
       <Card>
-        <Line wrap>
+        <Row wrap>
           <Badge label={FORMATS[scan.format].label} />
-          {scan.isDuplicate ? <Badge label={say('scan.duplicate')} tone="warning" /> : null}
-          {scan.edited ? <Badge label={say('detail.edited')} tone="muted" /> : null}
-        </Line>
+          {scan.isDuplicate ? <Badge label={t('scan.duplicate')} tone="warning" /> : null}
+          {scan.edited ? <Badge label={t('detail.edited')} tone="muted" /> : null}
+        </Row>
         <LongText text={scan.text} />
         {scan.text.includes('\uFFFD') && (
-          <Words kind="label" tone="warning">
-            {say('detail.binary')}
-          </Words>
+          <AppText variant="label" tone="warning">
+            {t('detail.binary')}
+          </AppText>
         )}
-        {scan.note !== '' && <Fact label={say('detail.note')}>{scan.note}</Fact>}
+        {scan.note !== '' && <DetailRow label={t('detail.note')}>{scan.note}</DetailRow>}
         <ScanActions scan={scan} />
       </Card>
       {scan.edited ? (
         <Card>
-          <Fact label={say('detail.original')}>{showControls(scan.rawText)}</Fact>
+          <DetailRow label={t('detail.original')}>{showControls(scan.rawText)}</DetailRow>
         </Card>
       ) : null}
       <ScanFacts scan={scan} session={session} others={others} />
@@ -73,26 +63,26 @@ function Detail({ scan, session, others }) {
 
 export default function ScanDetail() {
   const id = useRouteId();
-  const query = useStored(['detail', id], ({ store }) => readDetail(store, id));
+  const query = useScanDetail(id);
   const batches = useScanBatches();
 
   return (
     <Page>
       <HeaderBar
-        title={say('detail.title')}
+        title={t('detail.title')}
         right={
           query.data && (
-            <DeleteAction
-              title={say('detail.deleteTitle')}
-              message={say('common.noUndo')}
+            <DeleteButton
+              title={t('detail.deleteTitle')}
+              message={t('common.noUndo')}
               remove={() => batches.remove({ seqs: [query.data.scan.seq] })}
             />
           )
         }
       />
-      <Loaded query={query} missing={say('missing.scan')}>
+      <QueryState query={query} missing={t('missing.scan')}>
         {(detail) => <Detail {...detail} />}
-      </Loaded>
+      </QueryState>
     </Page>
   );
 }

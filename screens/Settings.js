@@ -2,19 +2,19 @@
 import Constants from 'expo-constants';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
-import Card from '../components/Card';
-import Choices from '../components/Choices';
-import Page from '../components/Page';
-import PageTitle from '../components/PageTitle';
 import DuplicatesCard from '../components/settings/DuplicatesCard';
 import FormatsCard from '../components/settings/FormatsCard';
 import HistoryCard from '../components/settings/HistoryCard';
 import ScanningCard from '../components/settings/ScanningCard';
 import StatusBarFade from '../components/settings/StatusBarFade';
-import Words from '../components/Words';
+import AppText from '../components/ui/AppText';
+import Card from '../components/ui/Card';
+import Page from '../components/ui/Page';
+import PageTitle from '../components/ui/PageTitle';
+import RadioGroup from '../components/ui/RadioGroup';
 import { SPACE } from '../constants/metrics';
 import { useSetting, useSettingsStore } from '../contexts/SettingsContext';
-import { say } from '../locales';
+import { t } from '../locales';
 import { THEME_CHOICES } from '../utils/settings';
 
 export default function Settings() {
@@ -24,14 +24,14 @@ export default function Settings() {
   return (
     <Page>
       <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="interactive">
-        <PageTitle title={say('tabs.settings')} />
+        <PageTitle title={t('tabs.settings')} />
         <View style={styles.cards}>
-          <Card title={say('settings.appearance')}>
-            <Choices
-              label={say('settings.theme')}
+          <Card title={t('settings.appearance')}>
+            <RadioGroup
+              label={t('settings.theme')}
               options={THEME_CHOICES}
               value={useSetting('theme')}
-              labelOf={(theme) => say(`settings.themes.${theme}`)}
+              labelOf={(theme) => t(`settings.themes.${theme}`)}
               onChange={(theme) => change({ theme })}
             />
           </Card>
@@ -39,13 +39,13 @@ export default function Settings() {
           <ScanningCard />
           <FormatsCard />
           <HistoryCard />
-          <Card title={say('settings.about')}>
-            <Words>{say('settings.privacy')}</Words>
-            <Words>{say('settings.backup')}</Words>
-            {Platform.OS === 'android' && <Words>{say('settings.androidReader')}</Words>}
-            <Words kind="caption" tone="muted">
-              {say('settings.version', { name, version })}
-            </Words>
+          <Card title={t('settings.about')}>
+            <AppText>{t('settings.privacy')}</AppText>
+            <AppText>{t('settings.backup')}</AppText>
+            {Platform.OS === 'android' && <AppText>{t('settings.androidReader')}</AppText>}
+            <AppText variant="caption" tone="muted">
+              {t('settings.version', { name, version })}
+            </AppText>
           </Card>
         </View>
       </ScrollView>

@@ -3,21 +3,21 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Badge from '../components/Badge';
-import Card from '../components/Card';
-import HeaderBar from '../components/HeaderBar';
-import IconButton from '../components/IconButton';
-import Line from '../components/Line';
-import Loaded from '../components/Loaded';
-import Page from '../components/Page';
-import Words from '../components/Words';
+import { useTotals } from '../components/totals/useTotals';
+import AppText from '../components/ui/AppText';
+import Badge from '../components/ui/Badge';
+import Card from '../components/ui/Card';
+import HeaderBar from '../components/ui/HeaderBar';
+import IconButton from '../components/ui/IconButton';
+import Page from '../components/ui/Page';
+import QueryState from '../components/ui/QueryState';
+import Row from '../components/ui/Row';
 import { FORMATS } from '../constants/formats';
 import { MAX_LENGTH } from '../constants/limits';
 import { SPACE } from '../constants/metrics';
 import { useRouteId } from '../hooks/useRouteId';
 import { useScanBatches } from '../hooks/useScanBatches';
-import { useStored } from '../hooks/useStored';
-import { say } from '../locales';
+import { t } from '../locales';
 import { scanCount, sessionTitle } from '../utils/sessionText';
 import { excerpt } from '../utils/text';
 import { exactTime } from '../utils/times';
@@ -29,46 +29,43 @@ function TotalRow({ total, startedAt }) {
   };
   return (
     <Card accessible style={styles.row}>
-      <View style={styles.words}>
-        <Words kind="strong" numberOfLines={2}>
+      <View style={styles.texts}>
+        <AppText variant="strong" numberOfLines={2}>
           {excerpt(total.text, MAX_LENGTH.rowText)}
-        </Words>
-        <Line wrap>
+        </AppText>
+        <Row wrap>
           <Badge label={FORMATS[total.format].label} />
-          <Words kind="caption" tone="muted">
-            {say('session.firstAndLast', times)}
-          </Words>
-        </Line>
+          <AppText variant="caption" tone="muted">
+            {t('session.firstAndLast', times)}
+          </AppText>
+        </Row>
       </View>
-      <Words kind="heading">{say('common.times', { count: total.count })}</Words>
+      <AppText variant="heading">{t('common.times', { count: total.count })}</AppText>
     </Card>
   );
 }
 
 export default function Totals() {
   const id = useRouteId();
-  const query = useStored(['totals', id], async ({ store, history }) => {
-    const session = await store.sessions.get(id);
-    return session && { session, totals: await history.totals(id) };
-  });
+  const query = useTotals(id);
   const { shareTotals } = useScanBatches();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.xl;
 
   return (
     <Page>
       <HeaderBar
-        title={say('session.totals')}
+        title={t('session.totals')}
         right={
           query.data && (
             <IconButton
-              label={say('session.shareTotals')}
+              label={t('session.shareTotals')}
               icon="share-outline"
               onPress={() => shareTotals(query.data.session)}
             />
           )
         }
       />
-      <Loaded query={query} missing={say('missing.session')}>
+      <QueryState query={query} missing={t('missing.session')}>
         {({ session, totals }) => (
           <FlashList
             data={totals}
@@ -77,15 +74,15 @@ export default function Totals() {
             contentContainerStyle={{ paddingBottom }}
             ListHeaderComponent={
               <View style={styles.heading}>
-                <Words kind="heading">{sessionTitle(session)}</Words>
-                <Words tone="muted">
-                  {`${say('session.codes', { count: totals.length })} · ${scanCount(session.count)}`}
-                </Words>
+                <AppText variant="heading">{sessionTitle(session)}</AppText>
+                <AppText tone="muted">
+                  {`${t('session.codes', { count: totals.length })} · ${scanCount(session.count)}`}
+                </AppText>
               </View>
             }
           />
         )}
-      </Loaded>
+      </QueryState>
     </Page>
   );
 }
@@ -99,5 +96,5 @@ const styles = StyleSheet.create({
     marginVertical: SPACE.xs,
     padding: SPACE.md,
   },
-  words: { flex: 1, gap: 6 },
+  texts: { flex: 1, gap: 6 },
 });

@@ -1,5 +1,5 @@
 // Puts a failure into words for the user.
-import { say } from '../locales';
+import { t } from '../locales';
 import { files } from './files';
 
 // SQLite's code is lost on the way to JavaScript, and a full disk can also show as an I/O error.
@@ -8,5 +8,4 @@ export const isStorageFull = (error) =>
 
 export const causeOf = (error) => error?.message ?? String(error);
 
-export const explain = (error) =>
-  isStorageFull(error) ? say('errors.storageFull') : causeOf(error);
+export const explain = (error) => (isStorageFull(error) ? t('errors.storageFull') : causeOf(error));

@@ -1,7 +1,7 @@
 // Private files. Paths are relative to the documents folder; images travel as base64.
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { rest } from '../utils/deadline';
+import { sleep } from '../utils/async';
 
 const EXPORTS = 'exports';
 // The camera and the manipulator write to these, and never clean up.
@@ -38,13 +38,13 @@ export const files = {
   async remove(paths) {
     for (const [index, path] of paths.entries()) {
       removeIfThere(new File(Paths.document, path));
-      if ((index + 1) % REMOVALS_PER_TURN === 0) await rest();
+      if ((index + 1) % REMOVALS_PER_TURN === 0) await sleep();
     }
   },
 
   async removeFolder(folder) {
     removeIfThere(new Directory(Paths.document, folder));
-    await rest();
+    await sleep();
   },
 
   /** A file to share. It stays until the next launch, as a receiver may read it late. */

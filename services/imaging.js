@@ -2,10 +2,10 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 
-import { QR_IMAGE, THUMBNAIL } from '../constants/limits';
-import { planThumbnail } from '../utils/crop';
-import { attempt } from '../utils/deadline';
 import { files } from './files';
+import { QR_IMAGE, THUMBNAIL } from '../constants/limits';
+import { attempt } from '../utils/async';
+import { planThumbnail } from '../utils/crop';
 
 async function encode(source, { crop, resize }, options) {
   const context = ImageManipulator.manipulate(source);

@@ -1,7 +1,7 @@
 // The device's position.
 import * as Location from 'expo-location';
 
-import { attempt } from '../utils/deadline';
+import { attempt } from '../utils/async';
 
 // High accuracy means GPS, which works offline. Android's settings dialog would cover the scanner.
 const OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };

@@ -1,7 +1,7 @@
 // Keeps the screen on. A refusal only means that the screen sleeps as usual.
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-import { attempt } from '../utils/deadline';
+import { attempt } from '../utils/async';
 
 const TAG = 'scanning';
 

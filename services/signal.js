@@ -1,7 +1,7 @@
-// Tells the hand and the ear about a saved scan. One failing does not silence the other.
-import { attempt } from '../utils/deadline';
+// The vibration and the tone for a saved scan. If one fails, the other still plays.
 import { buzzForDuplicate, buzzForScan } from './buzzer';
 import { playTone } from './tones';
+import { attempt } from '../utils/async';
 
 export function signal(outcome, { vibrate, sound }) {
   const duplicate = outcome === 'duplicate';

@@ -2,10 +2,10 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Appearance, Linking } from 'react-native';
 
-import { say } from '../locales';
+import { t } from '../locales';
 
 export async function copyText(text) {
-  if (!(await setStringAsync(text))) throw new Error(say('errors.noAnswer'));
+  if (!(await setStringAsync(text))) throw new Error(t('errors.noAnswer'));
 }
 
 export const openLink = (href) => Linking.openURL(href);

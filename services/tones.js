@@ -1,7 +1,7 @@
 // The two optional tones.
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
-import { attempt } from '../utils/deadline';
+import { attempt } from '../utils/async';
 
 // Otherwise iOS starts its audio session anew for each tone, which delays it.
 const OPTIONS = { keepAudioSessionActive: true };

@@ -1,13 +1,13 @@
 // The duplicate window's presets and names.
 import { WINDOW_PRESETS_SEC } from '../constants/limits';
-import { say } from '../locales';
+import { t } from '../locales';
 
 export function windowLabel({ duplicateAnyTime, duplicateWindowSec: seconds }) {
-  if (duplicateAnyTime) return say('window.anyTime');
-  if (seconds === 0) return say('window.off');
-  if (seconds % 3600 === 0) return say('window.hours', { count: seconds / 3600 });
-  if (seconds % 60 === 0) return say('window.minutes', { count: seconds / 60 });
-  return say('window.seconds', { count: seconds });
+  if (duplicateAnyTime) return t('window.anyTime');
+  if (seconds === 0) return t('window.off');
+  if (seconds % 3600 === 0) return t('window.hours', { count: seconds / 3600 });
+  if (seconds % 60 === 0) return t('window.minutes', { count: seconds / 60 });
+  return t('window.seconds', { count: seconds });
 }
 
 export const windowOf = (seconds) => ({ duplicateAnyTime: false, duplicateWindowSec: seconds });

@@ -1,5 +1,5 @@
 // How sessions are put into words.
-import { say } from '../locales';
+import { t } from '../locales';
 import { clockTime, dayOf } from './times';
 
 export const sessionTitle = ({ name, startedAt }) => name ?? dayOf(startedAt);
@@ -8,13 +8,13 @@ export const sessionTitle = ({ name, startedAt }) => name ?? dayOf(startedAt);
 export function sessionSpan({ name, startedAt, endedAt }) {
   const start = clockTime(startedAt, startedAt);
   const from = name ? `${dayOf(startedAt)}, ${start}` : start;
-  if (endedAt === null) return say('session.since', { from });
-  return say('session.span', { from, to: clockTime(endedAt, startedAt) });
+  if (endedAt === null) return t('session.since', { from });
+  return t('session.span', { from, to: clockTime(endedAt, startedAt) });
 }
 
-export const scanCount = (count) => say('common.scans', { count });
+export const scanCount = (count) => t('common.scans', { count });
 
 export const historySize = ({ scans, sessions }) => ({
   scans: scanCount(scans),
-  sessions: say('common.sessions', { count: sessions }),
+  sessions: t('common.sessions', { count: sessions }),
 });

@@ -1,9 +1,9 @@
 // The settings: what each may hold, and its default.
 import * as v from 'valibot';
 
+import { asciiDigits } from './digits';
 import { FORMAT_NAMES } from '../constants/formats';
 import { MAX_WINDOW_SEC } from '../constants/limits';
-import { asciiDigits } from './digits';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'];
 

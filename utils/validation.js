@@ -1,12 +1,12 @@
 // Rules for typed text that several forms share.
 import { MAX_LENGTH } from '../constants/limits';
-import { say } from '../locales';
+import { t } from '../locales';
 import { isBlank, lengthOf } from './text';
 
 /** A message, or undefined when the text fits. */
 function lengthProblem(text, limit) {
   const length = lengthOf(text);
-  return length > limit ? say('common.tooLong', { limit, length }) : undefined;
+  return length > limit ? t('common.tooLong', { limit, length }) : undefined;
 }
 
 export const nameProblem = (name) => lengthProblem(name.trim(), MAX_LENGTH.name);
@@ -14,7 +14,7 @@ export const nameProblem = (name) => lengthProblem(name.trim(), MAX_LENGTH.name)
 /** Unchanged text always passes, so that any scan can get a note. */
 export function scanEditProblems({ text, note }, currentText) {
   const textProblem = isBlank(text)
-    ? say('editScan.empty')
+    ? t('editScan.empty')
     : lengthProblem(text, MAX_LENGTH.scanText);
   return {
     text: text === currentText ? undefined : textProblem,

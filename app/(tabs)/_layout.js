@@ -2,11 +2,11 @@
 import { Tabs } from 'expo-router';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Icon from '../../components/Icon';
+import Icon from '../../components/ui/Icon';
 import { TAB_BAR_HEIGHT } from '../../constants/metrics';
 import { TYPE } from '../../constants/typography';
 import { usePalette } from '../../contexts/PaletteContext';
-import { say } from '../../locales';
+import { t } from '../../locales';
 
 const ICONS = {
   index: 'scan-outline',
@@ -35,8 +35,8 @@ export default function BottomTabs() {
           key={name}
           name={name}
           options={{
-            title: say(`tabs.${name}`),
-            tabBarAccessibilityLabel: say(`tabs.${name}`),
+            title: t(`tabs.${name}`),
+            tabBarAccessibilityLabel: t(`tabs.${name}`),
             tabBarIcon: ({ focused }) => (
               <Icon name={icon} size={24} tone={focused ? 'accent' : 'muted'} />
             ),

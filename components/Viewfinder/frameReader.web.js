@@ -1,7 +1,7 @@
 // Sends each video frame to the decoding worker, and reports its codes as a phone's camera does.
 import wasmAddress from 'zxing-wasm/reader/zxing_reader.wasm';
 
-import { attempt } from '../../utils/deadline';
+import { attempt } from '../../utils/async';
 
 // A short queue, so that one slow frame does not cost the next ones.
 const MOST_IN_FLIGHT = 3;

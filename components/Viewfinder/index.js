@@ -4,7 +4,7 @@ import { memo, useImperativeHandle, useMemo, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { cameraTypesFor } from '../../scanning/normalise';
-import { attempt } from '../../utils/deadline';
+import { attempt } from '../../utils/async';
 
 // Small enough to be quick, and the same shape as the frames that are analysed.
 const PICTURE_SIZE = Platform.select({ ios: '1920x1080', android: '1600x1200' });

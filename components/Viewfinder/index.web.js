@@ -32,7 +32,7 @@ function Viewfinder({ ref, torch, onSighting, onReady, onFault }) {
         const photo = { width: video.videoWidth, height: video.videoHeight };
         const view = { width: video.clientWidth, height: video.clientHeight };
         const { uri } = await camera.current.takePictureAsync({ imageType: 'jpg', quality: 0.9 });
-        // The decoder runs behind the picture. The scanner must hear of what was in it first.
+        // Decoding lags the video, so wait until the codes in this picture have been reported.
         await reader.current.caughtUp();
         return { source: uri, photo, view, release() {} };
       },

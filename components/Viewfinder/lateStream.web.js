@@ -1,5 +1,5 @@
 // expo-camera never stops a stream that opens after its view has gone, which leaves the webcam on.
-import { attempt } from '../../utils/deadline';
+import { attempt } from '../../utils/async';
 
 /** Watches the next stream to be asked for. Returns how to stop it, whenever it opens. */
 export function watchNextStream() {

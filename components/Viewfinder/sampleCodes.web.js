@@ -2,8 +2,8 @@
 import { Asset } from 'expo-asset';
 
 const code = (module, gapAfter = 700) => ({ module, gapAfter });
-const ticket = require('../../assets/samples/qr.png');
 const product = require('../../assets/samples/ean13.png');
+const ticket = require('../../assets/samples/qr.png');
 
 // The ticket comes back inside the default window, and the product after it.
 const SHOW = [

@@ -1,11 +1,11 @@
 // The one form that draws every type of code from its description.
-import { say } from '../../locales';
-import { fieldsOf } from '../../utils/codeDraft';
-import Card from '../Card';
-import Choices from '../Choices';
-import Field from '../Field';
 import StyleCard from './StyleCard';
 import TypePicker from './TypePicker';
+import { fieldsOf } from '../../creating/draft';
+import { t } from '../../locales';
+import Card from '../ui/Card';
+import RadioGroup from '../ui/RadioGroup';
+import TextField from '../ui/TextField';
 
 export default function CodeFields({ form, children }) {
   const { draft, problems, change, changeType, changeField, leaveField } = form;
@@ -15,32 +15,32 @@ export default function CodeFields({ form, children }) {
       <Card>
         {fieldsOf(draft).map(({ name, value, input, choices }) =>
           choices ? (
-            <Choices
+            <RadioGroup
               key={name}
-              label={say(`create.fields.${name}`)}
+              label={t(`create.fields.${name}`)}
               options={choices}
               value={value}
-              labelOf={(choice) => say(`create.${name}.${choice}`)}
+              labelOf={(choice) => t(`create.${name}.${choice}`)}
               onChange={(choice) => changeField(name, choice)}
             />
           ) : (
-            <Field
+            <TextField
               key={name}
-              label={say(`create.fields.${name}`)}
+              label={t(`create.fields.${name}`)}
               input={input}
               value={value}
               problem={problems[name]}
-              summons={form.summonsFor(name)}
+              focusRequest={form.focusRequestFor(name)}
               onChangeText={(text) => changeField(name, text)}
               onBlur={() => leaveField(name)}
             />
           ),
         )}
-        <Field
-          label={say('create.fields.label')}
+        <TextField
+          label={t('create.fields.label')}
           value={draft.label}
           problem={problems.label}
-          summons={form.summonsFor('label')}
+          focusRequest={form.focusRequestFor('label')}
           onChangeText={(label) => change({ label })}
         />
         {children}

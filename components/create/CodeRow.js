@@ -3,14 +3,14 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 
 import { MAX_LENGTH } from '../../constants/limits';
-import { say } from '../../locales';
-import { CODE_TYPES } from '../../utils/codeTypes';
+import { CODE_TYPES } from '../../creating/codeTypes';
+import { t } from '../../locales';
 import { excerpt } from '../../utils/text';
 import { dayOf } from '../../utils/times';
-import Badge from '../Badge';
-import Line from '../Line';
-import RowCard from '../RowCard';
-import Words from '../Words';
+import AppText from '../ui/AppText';
+import Badge from '../ui/Badge';
+import Row from '../ui/Row';
+import RowCard from '../ui/RowCard';
 
 function CodeRow({ code }) {
   const title = excerpt(code.label ?? CODE_TYPES[code.type].title(code.fields), MAX_LENGTH.rowText);
@@ -21,12 +21,12 @@ function CodeRow({ code }) {
       icon="qr-code-outline"
       onPress={() => router.navigate(`/code/${code.id}`)}
     >
-      <Line wrap>
-        <Badge label={say(`create.types.${code.type}`)} />
-        <Words kind="caption" tone="muted">
+      <Row wrap>
+        <Badge label={t(`create.types.${code.type}`)} />
+        <AppText variant="caption" tone="muted">
           {dayOf(code.createdAt)}
-        </Words>
-      </Line>
+        </AppText>
+      </Row>
     </RowCard>
   );
 }

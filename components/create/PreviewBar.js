@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { TEXT_SCALE } from '../../constants/typography';
 import { usePalette } from '../../contexts/PaletteContext';
-import { say } from '../../locales';
-import Button from '../Button';
-import Icon from '../Icon';
-import QrPicture from '../QrPicture';
-import Words from '../Words';
+import { t } from '../../locales';
+import AppText from '../ui/AppText';
+import Button from '../ui/Button';
+import Icon from '../ui/Icon';
+import QrPicture from '../ui/QrPicture';
 
 const SIDE = 124;
 
@@ -27,26 +27,26 @@ export default function PreviewBar({ form, onSave, onShare }) {
               size={36}
               tone={blocked ? 'danger' : 'muted'}
             />
-            <Words
-              kind="caption"
+            <AppText
+              variant="caption"
               tone={blocked ? 'danger' : 'muted'}
               centred
               maxFontSizeMultiplier={TEXT_SCALE.bar}
               style={styles.hint}
             >
-              {say(blocked ? 'create.previewBlocked' : 'create.previewEmpty')}
-            </Words>
+              {t(blocked ? 'create.previewBlocked' : 'create.previewEmpty')}
+            </AppText>
           </>
         )}
       </View>
       <View style={styles.buttons}>
         <Button
-          label={say('common.save')}
+          label={t('common.save')}
           icon="download-outline"
           look="filled"
           onPress={() => submit(onSave)}
         />
-        <Button label={say('common.share')} icon="share-outline" onPress={() => submit(onShare)} />
+        <Button label={t('common.share')} icon="share-outline" onPress={() => submit(onShare)} />
       </View>
     </View>
   );

@@ -5,33 +5,33 @@ import { MAX_PAYLOAD } from '../../constants/limits';
 import { SPACE, TARGET } from '../../constants/metrics';
 import { SWATCHES } from '../../constants/palette';
 import { usePalette } from '../../contexts/PaletteContext';
-import { say } from '../../locales';
-import { luminance } from '../../utils/contrast';
-import Card from '../Card';
-import Choices from '../Choices';
-import Problem from '../Problem';
-import Tap from '../Tap';
-import Words from '../Words';
+import { luminance } from '../../creating/contrast';
+import { t } from '../../locales';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import ErrorText from '../ui/ErrorText';
+import RadioGroup from '../ui/RadioGroup';
+import Touchable from '../ui/Touchable';
 
 function Swatches({ part, value, onChange }) {
   const { accent, outline } = usePalette();
   return (
     <View role="radiogroup" aria-label={part} style={styles.group}>
-      <Words kind="label" tone="muted">
+      <AppText variant="label" tone="muted">
         {part}
-      </Words>
+      </AppText>
       <View style={styles.swatches}>
         {Object.entries(SWATCHES).map(([name, colour]) => (
           <View key={name} style={styles.cell}>
-            <Tap
+            <Touchable
               role="radio"
-              aria-label={say('create.swatch', { part, colour: say(`create.colours.${name}`) })}
+              aria-label={t('create.swatch', { part, colour: t(`create.colours.${name}`) })}
               aria-checked={colour === value}
               onPress={() => onChange(colour)}
               style={[styles.ring, { borderColor: colour === value ? accent : 'transparent' }]}
             >
               <View style={[styles.swatch, { backgroundColor: colour, borderColor: outline }]} />
-            </Tap>
+            </Touchable>
           </View>
         ))}
       </View>
@@ -42,32 +42,32 @@ function Swatches({ part, value, onChange }) {
 export default function StyleCard({ draft: { fgColor, bgColor, ecLevel }, problem, onChange }) {
   const inverted = !problem && luminance(fgColor) > luminance(bgColor);
   return (
-    <Card title={say('create.style')}>
+    <Card title={t('create.style')}>
       <Swatches
-        part={say('create.foreground')}
+        part={t('create.foreground')}
         value={fgColor}
         onChange={(colour) => onChange({ fgColor: colour })}
       />
       <Swatches
-        part={say('create.background')}
+        part={t('create.background')}
         value={bgColor}
         onChange={(colour) => onChange({ bgColor: colour })}
       />
-      <Problem message={problem} />
+      <ErrorText message={problem} />
       {inverted && (
-        <Words kind="label" tone="warning">
-          {say('create.inverted')}
-        </Words>
+        <AppText variant="label" tone="warning">
+          {t('create.inverted')}
+        </AppText>
       )}
-      <Choices
-        label={say('create.level')}
+      <RadioGroup
+        label={t('create.level')}
         options={Object.keys(MAX_PAYLOAD)}
         value={ecLevel}
         onChange={(level) => onChange({ ecLevel: level })}
       />
-      <Words kind="caption" tone="muted">
-        {say('create.levelHint')}
-      </Words>
+      <AppText variant="caption" tone="muted">
+        {t('create.levelHint')}
+      </AppText>
     </Card>
   );
 }

@@ -4,25 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { TEXT_SCALE } from '../../constants/typography';
 import { usePalette } from '../../contexts/PaletteContext';
-import { say } from '../../locales';
-import { CODE_TYPES } from '../../utils/codeTypes';
-import Icon from '../Icon';
-import Tap from '../Tap';
-import Words from '../Words';
+import { CODE_TYPES } from '../../creating/codeTypes';
+import { t } from '../../locales';
+import AppText from '../ui/AppText';
+import Icon from '../ui/Icon';
+import Touchable from '../ui/Touchable';
 
 export default function TypePicker({ value, onChange }) {
   const { filled, card, border } = usePalette();
   return (
-    <View role="radiogroup" aria-label={say('create.type')} style={styles.tiles}>
+    <View role="radiogroup" aria-label={t('create.type')} style={styles.tiles}>
       {Object.entries(CODE_TYPES).map(([type, { icon }]) => {
         const checked = type === value;
-        const label = say(`create.types.${type}`);
+        const label = t(`create.types.${type}`);
         const colours = {
           backgroundColor: checked ? filled : card,
           borderColor: checked ? filled : border,
         };
         return (
-          <Tap
+          <Touchable
             key={type}
             role="radio"
             aria-label={label}
@@ -31,14 +31,14 @@ export default function TypePicker({ value, onChange }) {
             style={[styles.tile, colours]}
           >
             <Icon name={icon} size={22} tone={checked ? 'onFilled' : 'accent'} />
-            <Words
-              kind="label"
+            <AppText
+              variant="label"
               tone={checked ? 'onFilled' : 'text'}
               maxFontSizeMultiplier={TEXT_SCALE.bar}
             >
               {label}
-            </Words>
-          </Tap>
+            </AppText>
+          </Touchable>
         );
       })}
     </View>

@@ -3,16 +3,16 @@ import { router } from 'expo-router';
 import { useWindowDimensions } from 'react-native';
 
 import { usePrompts } from '../../contexts/PromptContext';
-import { scanAsText } from '../../history/exporting';
+import { drawingOfText } from '../../creating/drawing';
+import { scanAsText } from '../../exchange/exporting';
 import { useSharing } from '../../hooks/useSharing';
-import { say } from '../../locales';
+import { t } from '../../locales';
 import { copyText, openLink } from '../../services/system';
-import { withDeadline } from '../../utils/deadline';
+import { withTimeout } from '../../utils/async';
 import { webLink } from '../../utils/links';
-import { drawingOfText } from '../../utils/qrDrawing';
-import Button from '../Button';
-import ButtonRow from '../ButtonRow';
-import QrPicture from '../QrPicture';
+import Button from '../ui/Button';
+import ButtonRow from '../ui/ButtonRow';
+import QrPicture from '../ui/QrPicture';
 
 const DIALOG_MARGINS = 84;
 const LARGEST_QR = 316;
@@ -24,17 +24,17 @@ export default function ScanActions({ scan }) {
   const link = webLink(scan.text);
 
   const copy = () =>
-    report(say('errors.copy'), async () => {
-      await withDeadline(() => copyText(scan.text));
-      notify(say('detail.copied'));
+    report(t('errors.copy'), async () => {
+      await withTimeout(() => copyText(scan.text));
+      notify(t('detail.copied'));
     });
 
   function showAsQr() {
     const drawing = drawingOfText(scan.text);
     show({
-      title: say(drawing ? 'detail.showQr' : 'create.problems.tooMuch'),
+      title: t(drawing ? 'detail.showQr' : 'create.problems.tooMuch'),
       content: drawing && <QrPicture drawing={drawing} size={qrSize} />,
-      dismissLabel: say('common.close'),
+      dismissLabel: t('common.close'),
     });
   }
 
@@ -42,26 +42,26 @@ export default function ScanActions({ scan }) {
     <>
       {link && (
         <Button
-          label={say('detail.open', { host: link.host })}
+          label={t('detail.open', { host: link.host })}
           icon="open-outline"
           look="filled"
-          onPress={() => report(say('errors.open'), () => openLink(link.href))}
+          onPress={() => report(t('errors.open'), () => openLink(link.href))}
         />
       )}
       <ButtonRow>
-        <Button label={say('detail.copy')} icon="copy-outline" onPress={copy} />
+        <Button label={t('detail.copy')} icon="copy-outline" onPress={copy} />
         <Button
-          label={say('common.share')}
+          label={t('common.share')}
           icon="share-outline"
           onPress={() => share({ key: scan.id }, () => scanAsText(scan))}
         />
         <Button
-          label={say('common.edit')}
+          label={t('common.edit')}
           icon="create-outline"
           onPress={() => router.navigate(`/scan/${scan.id}/edit`)}
         />
       </ButtonRow>
-      <Button label={say('detail.showQr')} icon="qr-code-outline" tone="text" onPress={showAsQr} />
+      <Button label={t('detail.showQr')} icon="qr-code-outline" tone="text" onPress={showAsQr} />
     </>
   );
 }

@@ -7,12 +7,12 @@ import { FORMAT_NAMES, FORMATS } from '../../constants/formats';
 import { RADIUS, SHADOW, SPACE } from '../../constants/metrics';
 import { TEXT_SCALE, TYPE } from '../../constants/typography';
 import { usePalette } from '../../contexts/PaletteContext';
-import { say } from '../../locales';
-import Chip from '../Chip';
-import { AS_TYPED } from '../Field';
-import Icon from '../Icon';
-import IconButton from '../IconButton';
-import Line from '../Line';
+import { t } from '../../locales';
+import Chip from '../ui/Chip';
+import Icon from '../ui/Icon';
+import IconButton from '../ui/IconButton';
+import Row from '../ui/Row';
+import { AS_TYPED } from '../ui/TextField';
 
 export default function Filters({ filter, onChange }) {
   const palette = usePalette();
@@ -27,11 +27,11 @@ export default function Filters({ filter, onChange }) {
 
   return (
     <View style={styles.filters}>
-      <Line style={[styles.search, { backgroundColor: palette.card }]}>
+      <Row style={[styles.search, { backgroundColor: palette.card }]}>
         <Icon name="search" tone="muted" />
         <TextInput
-          aria-label={say('history.search')}
-          placeholder={say('history.search')}
+          aria-label={t('history.search')}
+          placeholder={t('history.search')}
           placeholderTextColor={palette.muted}
           value={typed}
           onChangeText={setTyped}
@@ -42,18 +42,18 @@ export default function Filters({ filter, onChange }) {
         />
         {typed !== '' && (
           <IconButton
-            label={say('history.clearSearch')}
+            label={t('history.clearSearch')}
             icon="close-circle"
             tone="muted"
             size={20}
             onPress={() => setTyped('')}
           />
         )}
-      </Line>
+      </Row>
       <ScrollView
         horizontal
         role="radiogroup"
-        aria-label={say('history.formats')}
+        aria-label={t('history.formats')}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
@@ -61,7 +61,7 @@ export default function Filters({ filter, onChange }) {
         {[null, ...FORMAT_NAMES].map((format) => (
           <Chip
             key={format}
-            label={format ? FORMATS[format].label : say('history.allFormats')}
+            label={format ? FORMATS[format].label : t('history.allFormats')}
             checked={format === filter.format}
             onPress={() => format !== filter.format && onChange({ ...filter, format })}
           />

@@ -1,28 +1,28 @@
 // History's title line. It stays in view, so that folding is one tap from anywhere in the list.
-import { say } from '../../locales';
-import Button from '../Button';
-import IconButton from '../IconButton';
-import PageTitle from '../PageTitle';
+import { t } from '../../locales';
+import Button from '../ui/Button';
+import IconButton from '../ui/IconButton';
+import PageTitle from '../ui/PageTitle';
 
 export default function Heading({ hasRows, allFolded, onFoldAll, selection }) {
   if (selection.active) {
     return (
-      <PageTitle kind="title" title={say('history.selected', { count: selection.count })}>
-        <Button look="plain" label={say('history.selectAll')} onPress={selection.selectAll} />
-        <Button look="plain" label={say('common.cancel')} onPress={selection.stop} />
+      <PageTitle variant="title" title={t('history.selected', { count: selection.count })}>
+        <Button look="plain" label={t('history.selectAll')} onPress={selection.selectAll} />
+        <Button look="plain" label={t('common.cancel')} onPress={selection.stop} />
       </PageTitle>
     );
   }
   return (
-    <PageTitle title={say('tabs.history')}>
+    <PageTitle title={t('tabs.history')}>
       {hasRows && (
         <>
           <IconButton
-            label={say(allFolded ? 'history.unfoldAll' : 'history.foldAll')}
+            label={t(allFolded ? 'history.unfoldAll' : 'history.foldAll')}
             icon={allFolded ? 'chevron-expand' : 'chevron-collapse'}
             onPress={onFoldAll}
           />
-          <Button look="plain" label={say('history.select')} onPress={selection.start} />
+          <Button look="plain" label={t('history.select')} onPress={selection.start} />
         </>
       )}
     </PageTitle>

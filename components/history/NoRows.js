@@ -1,26 +1,18 @@
 // History with nothing to list: no scans at all, or none that match.
 import { router } from 'expo-router';
 
-import { say } from '../../locales';
-import Button from '../Button';
-import Placeholder from '../Placeholder';
+import { t } from '../../locales';
+import Button from '../ui/Button';
+import EmptyState from '../ui/EmptyState';
 
 export default function NoRows({ filtered, onClear }) {
   return filtered ? (
-    <Placeholder
-      icon="search-outline"
-      title={say('history.noMatch')}
-      hint={say('history.noMatchHint')}
-    >
-      <Button label={say('history.clearFilters')} onPress={onClear} />
-    </Placeholder>
+    <EmptyState icon="search-outline" title={t('history.noMatch')} hint={t('history.noMatchHint')}>
+      <Button label={t('history.clearFilters')} onPress={onClear} />
+    </EmptyState>
   ) : (
-    <Placeholder
-      icon="file-tray-outline"
-      title={say('history.empty')}
-      hint={say('history.emptyHint')}
-    >
-      <Button label={say('history.goScan')} look="filled" onPress={() => router.navigate('/')} />
-    </Placeholder>
+    <EmptyState icon="file-tray-outline" title={t('history.empty')} hint={t('history.emptyHint')}>
+      <Button label={t('history.goScan')} look="filled" onPress={() => router.navigate('/')} />
+    </EmptyState>
   );
 }

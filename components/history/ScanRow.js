@@ -4,15 +4,15 @@ import { memo } from 'react';
 
 import { FORMATS } from '../../constants/formats';
 import { MAX_LENGTH } from '../../constants/limits';
-import { say } from '../../locales';
+import { t } from '../../locales';
 import { excerpt } from '../../utils/text';
 import { exactTime } from '../../utils/times';
-import Badge from '../Badge';
-import Icon from '../Icon';
-import Line from '../Line';
-import RowCard from '../RowCard';
-import Words from '../Words';
-import Tick from './Tick';
+import AppText from '../ui/AppText';
+import Badge from '../ui/Badge';
+import Checkmark from '../ui/Checkmark';
+import Icon from '../ui/Icon';
+import Row from '../ui/Row';
+import RowCard from '../ui/RowCard';
 
 function ScanRow({ scan, checked, onToggle }) {
   const selecting = checked !== undefined;
@@ -22,10 +22,10 @@ function ScanRow({ scan, checked, onToggle }) {
   const name = [
     text,
     format.label,
-    scan.isDuplicate && say('scan.duplicate'),
+    scan.isDuplicate && t('scan.duplicate'),
     time,
-    scan.hasNote && say('history.hasNote'),
-    scan.hasPlace && say('history.hasPlace'),
+    scan.hasNote && t('history.hasNote'),
+    scan.hasPlace && t('history.hasPlace'),
   ];
 
   return (
@@ -36,19 +36,19 @@ function ScanRow({ scan, checked, onToggle }) {
       title={text}
       imagePath={scan.thumbnailPath}
       icon={format.linear ? 'barcode-outline' : 'qr-code-outline'}
-      end={selecting && <Tick checked={checked} />}
+      end={selecting && <Checkmark checked={checked} />}
       onPress={() => (selecting ? onToggle(scan) : router.navigate(`/scan/${scan.id}`))}
       onLongPress={() => onToggle(scan)}
     >
-      <Line wrap>
+      <Row wrap>
         <Badge label={format.label} />
-        {scan.isDuplicate ? <Badge label={say('scan.duplicate')} tone="warning" /> : null}
-        <Words kind="caption" tone="muted">
+        {scan.isDuplicate ? <Badge label={t('scan.duplicate')} tone="warning" /> : null}
+        <AppText variant="caption" tone="muted">
           {time}
-        </Words>
+        </AppText>
         {scan.hasNote ? <Icon name="document-text" size={16} tone="muted" /> : null}
         {scan.hasPlace ? <Icon name="location" size={16} tone="muted" /> : null}
-      </Line>
+      </Row>
     </RowCard>
   );
 }

@@ -5,10 +5,10 @@ import { SPACE } from '../../constants/metrics';
 import { usePalette } from '../../contexts/PaletteContext';
 import { usePrompts } from '../../contexts/PromptContext';
 import { useScanBatches } from '../../hooks/useScanBatches';
-import { say } from '../../locales';
+import { t } from '../../locales';
 import { scanCount } from '../../utils/sessionText';
-import Button from '../Button';
-import ButtonRow from '../ButtonRow';
+import Button from '../ui/Button';
+import ButtonRow from '../ui/ButtonRow';
 
 export default function SelectionBar({ selection }) {
   const { card, border } = usePalette();
@@ -19,8 +19,8 @@ export default function SelectionBar({ selection }) {
   async function remove() {
     const seqs = selection.seqs();
     const sure = await confirm({
-      title: say('history.deleteTitle', { scans: scanCount(seqs.length) }),
-      message: say('history.deleteMessage'),
+      title: t('history.deleteTitle', { scans: scanCount(seqs.length) }),
+      message: t('history.deleteMessage'),
     });
     if (!sure) return;
     await batches.remove({ seqs });
@@ -30,12 +30,12 @@ export default function SelectionBar({ selection }) {
   return (
     <ButtonRow style={[styles.bar, { backgroundColor: card, borderColor: border }]}>
       <Button
-        label={say('history.shareSelected')}
+        label={t('history.shareSelected')}
         disabled={disabled}
         onPress={() => batches.shareCsv({ seqs: selection.seqs() })}
       />
       <Button
-        label={say('history.deleteSelected')}
+        label={t('history.deleteSelected')}
         tone="danger"
         disabled={disabled}
         onPress={remove}

@@ -2,56 +2,63 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/metrics';
-import { say } from '../../locales';
+import { t } from '../../locales';
 import { scanCount, sessionSpan, sessionTitle } from '../../utils/sessionText';
-import Badge from '../Badge';
-import Icon from '../Icon';
-import IconButton from '../IconButton';
-import Line from '../Line';
-import Tap from '../Tap';
-import Words from '../Words';
-import Tick from './Tick';
+import AppText from '../ui/AppText';
+import Badge from '../ui/Badge';
+import Checkmark from '../ui/Checkmark';
+import Icon from '../ui/Icon';
+import IconButton from '../ui/IconButton';
+import Row from '../ui/Row';
+import Touchable from '../ui/Touchable';
 
 export default function SessionHeader({ session, checked, onFold, onMenu, onToggle }) {
   const title = sessionTitle(session);
-  const duplicates = say('session.duplicates', { count: session.duplicates });
+  const duplicates = t('session.duplicates', { count: session.duplicates });
 
   return (
-    <Line style={styles.header}>
-      <Tap aria-expanded={!session.folded} onPress={() => onFold(session.id)} style={styles.fold}>
+    <Row style={styles.header}>
+      <Touchable
+        aria-expanded={!session.folded}
+        onPress={() => onFold(session.id)}
+        style={styles.fold}
+      >
         <Icon name={session.folded ? 'chevron-forward' : 'chevron-down'} tone="muted" />
-        <View style={styles.words}>
-          <Line wrap>
-            <Words kind="title" numberOfLines={2} style={styles.title}>
+        <View style={styles.texts}>
+          <Row wrap>
+            <AppText variant="title" numberOfLines={2} style={styles.title}>
               {title}
-            </Words>
-            {session.endedAt === null && <Badge label={say('session.open')} tone="success" />}
-          </Line>
-          <Words kind="caption" tone="muted">
+            </AppText>
+            {session.endedAt === null && <Badge label={t('session.open')} tone="success" />}
+          </Row>
+          <AppText variant="caption" tone="muted">
             {sessionSpan(session)}
-          </Words>
-          <Words kind="label" tone="muted">{`${scanCount(session.count)} · ${duplicates}`}</Words>
+          </AppText>
+          <AppText
+            variant="label"
+            tone="muted"
+          >{`${scanCount(session.count)} · ${duplicates}`}</AppText>
         </View>
-      </Tap>
+      </Touchable>
       {checked === undefined ? (
         <IconButton
-          label={say('session.actions', { title })}
+          label={t('session.actions', { title })}
           icon="ellipsis-horizontal-circle-outline"
           size={28}
           onPress={() => onMenu(session)}
         />
       ) : (
-        <Tap
+        <Touchable
           role="checkbox"
-          aria-label={say('session.selectAll', { title })}
+          aria-label={t('session.selectAll', { title })}
           aria-checked={checked}
           onPress={() => onToggle(session)}
           style={styles.tick}
         >
-          <Tick checked={checked} />
-        </Tap>
+          <Checkmark checked={checked} />
+        </Touchable>
       )}
-    </Line>
+    </Row>
   );
 }
 
@@ -63,7 +70,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.xs,
   },
   fold: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  words: { flex: 1, gap: 2 },
+  texts: { flex: 1, gap: 2 },
   title: { flexShrink: 1 },
   tick: { alignItems: 'center', justifyContent: 'center' },
 });

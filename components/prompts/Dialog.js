@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { usePalette } from '../../contexts/PaletteContext';
-import { say } from '../../locales';
-import Button from '../Button';
-import Field from '../Field';
-import Words from '../Words';
+import { t } from '../../locales';
+import AppText from '../ui/AppText';
+import Button from '../ui/Button';
+import TextField from '../ui/TextField';
 
 function Entry({ input, onDone }) {
   const [text, setText] = useState(input.initial);
@@ -16,7 +16,7 @@ function Entry({ input, onDone }) {
   const submit = () => !problem && onDone(text);
   return (
     <>
-      <Field
+      <TextField
         label={input.label}
         value={text}
         problem={problem}
@@ -25,7 +25,7 @@ function Entry({ input, onDone }) {
         onChangeText={setText}
         onSubmitEditing={submit}
       />
-      <Button label={say('common.save')} look="filled" onPress={submit} />
+      <Button label={t('common.save')} look="filled" onPress={submit} />
     </>
   );
 }
@@ -53,11 +53,11 @@ export default function Dialog({ dialog }) {
         ]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
-          <View style={styles.words}>
-            <Words kind="heading" role="heading">
+          <View style={styles.texts}>
+            <AppText variant="heading" role="heading">
               {title}
-            </Words>
-            {message && <Words tone="muted">{message}</Words>}
+            </AppText>
+            {message && <AppText tone="muted">{message}</AppText>}
             {content}
           </View>
           {input && <Entry input={input} onDone={close} />}
@@ -66,7 +66,7 @@ export default function Dialog({ dialog }) {
               <Button key={button.label} {...button} onPress={() => close(value)} />
             ))}
             <Button
-              label={dismissLabel ?? say('common.cancel')}
+              label={dismissLabel ?? t('common.cancel')}
               tone="text"
               onPress={() => close()}
             />
@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
   column: { padding: SPACE.xl, gap: SPACE.sm },
   buttons: { gap: SPACE.sm },
   swapped: { flexDirection: 'column-reverse' },
-  words: { gap: SPACE.sm, marginBottom: SPACE.sm },
+  texts: { gap: SPACE.sm, marginBottom: SPACE.sm },
 });

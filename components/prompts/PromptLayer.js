@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import Dialog from './Dialog';
+import { Snackbar, TaskProgress } from './Snackbars';
 import { SPACE, TAB_BAR_HEIGHT } from '../../constants/metrics';
 import { usePrompts } from '../../contexts/PromptContext';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
-import Dialog from './Dialog';
-import { Notice, TaskProgress } from './Strips';
 
 export default function PromptLayer({ children }) {
   const { state, dropQuestions } = usePrompts();
@@ -34,8 +34,8 @@ export default function PromptLayer({ children }) {
       >
         {children}
       </View>
-      <View style={[styles.strips, { bottom }]}>
-        {notice && <Notice notice={notice} />}
+      <View style={[styles.snackbars, { bottom }]}>
+        {notice && <Snackbar notice={notice} />}
         {tasks[0]?.label && <TaskProgress task={tasks[0]} progress={progress} />}
       </View>
       {dialog && <Dialog key={dialog.key} dialog={dialog} />}
@@ -46,7 +46,7 @@ export default function PromptLayer({ children }) {
 const styles = StyleSheet.create({
   screens: { flex: 1 },
   covered: { pointerEvents: 'none' },
-  strips: {
+  snackbars: {
     position: 'absolute',
     left: SPACE.lg,
     right: SPACE.lg,

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PALETTES } from '../../constants/palette';
 import { AlwaysDark } from '../../contexts/PaletteContext';
-import Placeholder from '../Placeholder';
+import EmptyState from '../ui/EmptyState';
 
 const CONTROLS_HEIGHT = 104;
 
@@ -13,7 +13,7 @@ export default function CameraMessage(props) {
   return (
     <AlwaysDark>
       <ScrollView style={styles.cover} contentContainerStyle={[styles.content, { paddingTop }]}>
-        <Placeholder {...props} />
+        <EmptyState {...props} />
       </ScrollView>
     </AlwaysDark>
   );

@@ -1,11 +1,11 @@
 // One mounting of the camera, and "Camera unavailable" when it does not work.
-import { useSetting } from '../../contexts/SettingsContext';
-import { useCameraLink } from '../../hooks/useCameraLink';
-import { useScanningDevices } from '../../hooks/useScanningDevices';
-import { say } from '../../locales';
-import Button from '../Button';
-import Viewfinder from '../Viewfinder';
 import CameraMessage from './CameraMessage';
+import { useCameraStatus } from './useCameraStatus';
+import { useScanningDevices } from './useScanningDevices';
+import { useSetting } from '../../contexts/SettingsContext';
+import { t } from '../../locales';
+import Button from '../ui/Button';
+import Viewfinder from '../Viewfinder';
 
 // A component of its own, so that what it does on each scan does not render the camera.
 function WhileReady() {
@@ -14,7 +14,7 @@ function WhileReady() {
 }
 
 export default function CameraStage({ torch, onRetry, children }) {
-  const { status, cameraRef, handlers } = useCameraLink();
+  const { status, cameraRef, handlers } = useCameraStatus();
   const formats = useSetting('formats');
   const ready = status === 'ready';
 
@@ -25,10 +25,10 @@ export default function CameraStage({ torch, onRetry, children }) {
       {status === 'unavailable' ? (
         <CameraMessage
           icon="videocam-off-outline"
-          title={say('camera.unavailable')}
-          hint={say('camera.unavailableHint')}
+          title={t('camera.unavailable')}
+          hint={t('camera.unavailableHint')}
         >
-          <Button label={say('common.retry')} look="filled" onPress={onRetry} />
+          <Button label={t('common.retry')} look="filled" onPress={onRetry} />
         </CameraMessage>
       ) : (
         children

@@ -6,7 +6,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { DISPLAY } from '../../constants/durations';
 import { useScannerState } from '../../contexts/CoreContext';
 import { usePalette } from '../../contexts/PaletteContext';
-import { useRecent } from '../../hooks/useRecent';
+import { useChangedWithin } from '../../hooks/useChangedWithin';
 
 const SIDE = 262;
 const ROOMY_HEIGHT = 844;
@@ -17,7 +17,8 @@ export default function FramingGuide() {
   const { aim, amber, glass } = usePalette();
   const duplicateId = useScannerState((state) => state.lastDuplicateId);
   const [idAtMount] = useState(duplicateId);
-  const flashing = useRecent(duplicateId, DISPLAY.duplicateFlash) && duplicateId !== idAtMount;
+  const flashing =
+    useChangedWithin(duplicateId, DISPLAY.duplicateFlash) && duplicateId !== idAtMount;
   // On a short screen it shrinks and rises, to stay clear of the toast.
   const lack = Math.max(0, ROOMY_HEIGHT - useWindowDimensions().height);
   const side = SIDE - 0.35 * lack;

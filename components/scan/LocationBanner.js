@@ -6,30 +6,30 @@ import { StyleSheet } from 'react-native';
 import { TEXT_SCALE } from '../../constants/typography';
 import { useCore } from '../../contexts/CoreContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { say } from '../../locales';
-import Icon from '../Icon';
-import IconButton from '../IconButton';
-import Words from '../Words';
-import { Glass } from './Glass';
+import { t } from '../../locales';
+import AppText from '../ui/AppText';
+import { Glass } from '../ui/Glass';
+import Icon from '../ui/Icon';
+import IconButton from '../ui/IconButton';
 
 export default function LocationBanner() {
   const { dismissLocationBanner } = useCore().scanner;
   useFocusEffect(useCallback(() => dismissLocationBanner, [dismissLocationBanner]));
-  useAnnouncement(say('scan.locationDenied'));
+  useAnnouncement(t('scan.locationDenied'));
 
   return (
     <Glass role="status" style={styles.banner}>
       <Icon name="location-outline" tone="aim" />
-      <Words
-        kind="label"
+      <AppText
+        variant="label"
         tone="onGlass"
         maxFontSizeMultiplier={TEXT_SCALE.overCamera}
         style={styles.text}
       >
-        {say('scan.locationDenied')}
-      </Words>
+        {t('scan.locationDenied')}
+      </AppText>
       <IconButton
-        label={say('common.dismiss')}
+        label={t('common.dismiss')}
         icon="close"
         tone="onGlass"
         onPress={dismissLocationBanner}

@@ -2,12 +2,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACE } from '../../constants/metrics';
-import { useScannerState } from '../../contexts/CoreContext';
 import LocationBanner from './LocationBanner';
 import SessionControls from './SessionControls';
 import Toast from './Toast';
 import TopBar from './TopBar';
+import { SPACE } from '../../constants/metrics';
+import { useScannerState } from '../../contexts/CoreContext';
 
 function LatestToast() {
   const toast = useScannerState((state) => state.toast);

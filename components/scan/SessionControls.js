@@ -4,28 +4,28 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/metrics';
 import { useCore, useScannerState } from '../../contexts/CoreContext';
 import { usePrompts } from '../../contexts/PromptContext';
-import { say } from '../../locales';
-import { GlassButton } from './Glass';
+import { t } from '../../locales';
+import { GlassButton } from '../ui/Glass';
 
 export default function SessionControls() {
   const { scanner } = useCore();
   const { report } = usePrompts();
   const sessionOpen = useScannerState((state) => state.sessionOpen);
   const last = useScannerState((state) => state.lastSession);
-  const change = (action) => () => report(say('errors.change'), action);
+  const change = (action) => () => report(t('errors.change'), action);
 
   return (
     <View style={styles.controls}>
       {!sessionOpen && last && (
         <GlassButton
           icon="play"
-          text={say('scan.continueLast', { count: String(last.count) })}
+          text={t('scan.continueLast', { count: String(last.count) })}
           onPress={change(() => scanner.continueSession(last.id))}
         />
       )}
       <GlassButton
         icon="stop"
-        text={say('scan.endSession')}
+        text={t('scan.endSession')}
         disabled={!sessionOpen}
         onPress={change(scanner.endSession)}
       />

@@ -3,18 +3,18 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import ToastSummary, { OUTCOMES } from './ToastSummary';
+import { usePressedScan } from './usePressedScan';
 import { DISPLAY } from '../../constants/durations';
 import { RADIUS, SHADOW, SPACE } from '../../constants/metrics';
 import { TEXT_SCALE } from '../../constants/typography';
 import { useCore } from '../../contexts/CoreContext';
 import { usePalette } from '../../contexts/PaletteContext';
 import { usePrompts } from '../../contexts/PromptContext';
-import { usePressedScan } from '../../hooks/usePressedScan';
-import { say } from '../../locales';
-import Button from '../Button';
-import ButtonRow from '../ButtonRow';
-import Tap from '../Tap';
-import ToastSummary, { OUTCOMES } from './ToastSummary';
+import { t } from '../../locales';
+import Button from '../ui/Button';
+import ButtonRow from '../ui/ButtonRow';
+import Touchable from '../ui/Touchable';
 
 // It is not remounted for a new scan, since that would drop a press in progress.
 export default function Toast({ scan }) {
@@ -31,9 +31,9 @@ export default function Toast({ scan }) {
   }, [scanner, scan.id, held]);
 
   const undo = (pressed) =>
-    report(say('errors.delete'), async () => {
+    report(t('errors.delete'), async () => {
       await scanner.undo(pressed);
-      AccessibilityInfo.announceForAccessibility(say('scan.undone'));
+      AccessibilityInfo.announceForAccessibility(t('scan.undone'));
     });
 
   const duplicate = scan.outcome === 'duplicate';
@@ -44,22 +44,22 @@ export default function Toast({ scan }) {
 
   return (
     <View role="alert" testID="toast" style={[styles.toast, colours]}>
-      <Tap
-        accessibilityHint={say('scan.openDetail')}
+      <Touchable
+        accessibilityHint={t('scan.openDetail')}
         {...pressProps(({ id }) => router.navigate(`/scan/${id}`))}
       >
         <ToastSummary scan={scan} />
-      </Tap>
+      </Touchable>
       <ButtonRow>
         <Button
-          label={say('scan.undo')}
+          label={t('scan.undo')}
           icon="arrow-undo"
           tone={tone}
           largestScale={TEXT_SCALE.overCamera}
           {...pressProps(undo)}
         />
         <Button
-          label={say('scan.addOne')}
+          label={t('scan.addOne')}
           icon="add"
           tone={tone}
           largestScale={TEXT_SCALE.overCamera}

@@ -8,12 +8,12 @@ import { FORMATS } from '../../constants/formats';
 import { MAX_LENGTH } from '../../constants/limits';
 import { SPACE } from '../../constants/metrics';
 import { TEXT_SCALE } from '../../constants/typography';
-import { say } from '../../locales';
+import { t } from '../../locales';
 import { excerpt } from '../../utils/text';
 import { clockTime } from '../../utils/times';
-import Icon from '../Icon';
-import Line from '../Line';
-import Words from '../Words';
+import AppText from '../ui/AppText';
+import Icon from '../ui/Icon';
+import Row from '../ui/Row';
 
 export const OUTCOMES = {
   saved: { icon: 'checkmark-circle', tone: 'success', ink: 'text', faint: 'muted' },
@@ -23,11 +23,11 @@ export const OUTCOMES = {
 
 export default function ToastSummary({ scan }) {
   const { icon, tone, ink, faint } = OUTCOMES[scan.outcome];
-  const word = say(`scan.${scan.outcome}`);
+  const word = t(`scan.${scan.outcome}`);
   const text = excerpt(scan.rawText, MAX_LENGTH.toastText);
   const lastScanned =
     scan.earlier &&
-    say('scan.lastScanned', { time: clockTime(scan.earlier.scannedAt, scan.scannedAt) });
+    t('scan.lastScanned', { time: clockTime(scan.earlier.scannedAt, scan.scannedAt) });
   const detail = [FORMATS[scan.format].label, lastScanned].filter(Boolean).join(' · ');
 
   // Each scan rises into place, so that two alike are seen as two.
@@ -45,28 +45,28 @@ export default function ToastSummary({ scan }) {
   return (
     <Animated.View style={[styles.summary, rising]}>
       <Icon name={icon} size={40} tone={tone} />
-      <View style={styles.words}>
-        <Line wrap>
-          <Words kind="heading" tone={tone} maxFontSizeMultiplier={TEXT_SCALE.overCamera}>
+      <View style={styles.texts}>
+        <Row wrap>
+          <AppText variant="heading" tone={tone} maxFontSizeMultiplier={TEXT_SCALE.overCamera}>
             {word}
-          </Words>
+          </AppText>
           {scan.earlier && (
-            <Words kind="heading" tone={ink} maxFontSizeMultiplier={TEXT_SCALE.overCamera}>
-              {say('common.times', { count: scan.codeCount })}
-            </Words>
+            <AppText variant="heading" tone={ink} maxFontSizeMultiplier={TEXT_SCALE.overCamera}>
+              {t('common.times', { count: scan.codeCount })}
+            </AppText>
           )}
-        </Line>
-        <Words
-          kind="button"
+        </Row>
+        <AppText
+          variant="button"
           tone={ink}
           numberOfLines={3}
           maxFontSizeMultiplier={TEXT_SCALE.overCamera}
         >
           {text}
-        </Words>
-        <Words kind="label" tone={faint} maxFontSizeMultiplier={TEXT_SCALE.overCamera}>
+        </AppText>
+        <AppText variant="label" tone={faint} maxFontSizeMultiplier={TEXT_SCALE.overCamera}>
           {detail}
-        </Words>
+        </AppText>
       </View>
       <Icon name="chevron-forward" tone={faint} />
     </Animated.View>
@@ -75,5 +75,5 @@ export default function ToastSummary({ scan }) {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  words: { flex: 1, gap: 2 },
+  texts: { flex: 1, gap: 2 },
 });

@@ -5,25 +5,25 @@ import { TEXT_SCALE } from '../../constants/typography';
 import { useScannerState } from '../../contexts/CoreContext';
 import { usePrompts } from '../../contexts/PromptContext';
 import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
-import { say } from '../../locales';
+import { t } from '../../locales';
 import { WINDOW_PRESETS, windowLabel } from '../../utils/duplicateWindow';
-import Line from '../Line';
-import Words from '../Words';
-import { Glass, GlassButton } from './Glass';
+import AppText from '../ui/AppText';
+import { Glass, GlassButton } from '../ui/Glass';
+import Row from '../ui/Row';
 
 function Counter() {
   const count = useScannerState((state) => state.count);
   return (
     <Glass style={styles.counter}>
-      <Words
-        kind="title"
+      <AppText
+        variant="title"
         tone="onGlass"
         centred
         maxFontSizeMultiplier={TEXT_SCALE.overCamera}
         style={styles.count}
       >
-        {say('scan.counter', { count: String(count) })}
-      </Words>
+        {t('scan.counter', { count: String(count) })}
+      </AppText>
     </Glass>
   );
 }
@@ -39,8 +39,8 @@ export default function TopBar({ torch, onTorch }) {
 
   async function chooseWindow() {
     const change = await show({
-      title: say('window.title'),
-      message: say('window.explanation'),
+      title: t('window.title'),
+      message: t('window.explanation'),
       choices: WINDOW_PRESETS.map(({ label, change: value }) => ({
         label,
         value,
@@ -51,14 +51,14 @@ export default function TopBar({ torch, onTorch }) {
   }
 
   return (
-    <Line wrap style={styles.bar}>
-      <Line style={styles.counterRoom}>
+    <Row wrap style={styles.bar}>
+      <Row style={styles.counterRoom}>
         <Counter />
-      </Line>
-      <Line style={styles.controls}>
+      </Row>
+      <Row style={styles.controls}>
         <GlassButton
           role="switch"
-          label={say('scan.torch')}
+          label={t('scan.torch')}
           aria-checked={torch}
           icon={torch ? 'flashlight' : 'flashlight-outline'}
           tone={torch ? 'aim' : 'onGlass'}
@@ -66,7 +66,7 @@ export default function TopBar({ torch, onTorch }) {
         />
         <GlassButton
           role="switch"
-          label={say('scan.alert')}
+          label={t('scan.alert')}
           aria-checked={alertOn}
           icon={alertOn ? 'notifications' : 'notifications-off-outline'}
           tone={alertOn ? 'amber' : 'onGlass'}
@@ -74,11 +74,11 @@ export default function TopBar({ torch, onTorch }) {
         />
         <GlassButton
           text={window}
-          label={say('scan.windowButton', { window })}
+          label={t('scan.windowButton', { window })}
           onPress={chooseWindow}
         />
-      </Line>
-    </Line>
+      </Row>
+    </Row>
   );
 }
 

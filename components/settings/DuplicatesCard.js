@@ -2,15 +2,15 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
+import SettingSwitch from './SettingSwitch';
 import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
-import { say } from '../../locales';
+import { t } from '../../locales';
 import { WINDOW_PRESETS, windowLabel, windowOf } from '../../utils/duplicateWindow';
 import { parseWindowSeconds } from '../../utils/settings';
-import Card from '../Card';
-import Choices from '../Choices';
-import Field from '../Field';
-import Words from '../Words';
-import SettingSwitch from './SettingSwitch';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import RadioGroup from '../ui/RadioGroup';
+import TextField from '../ui/TextField';
 
 export default function DuplicatesCard() {
   const { change } = useSettingsStore();
@@ -37,30 +37,26 @@ export default function DuplicatesCard() {
   }
 
   return (
-    <Card title={say('settings.duplicates')}>
-      <SettingSwitch
-        name="duplicateAlert"
-        label={say('scan.alert')}
-        hint={say('settings.alertHint')}
-      />
-      <Choices
-        label={say('window.title')}
+    <Card title={t('settings.duplicates')}>
+      <SettingSwitch name="duplicateAlert" label={t('scan.alert')} hint={t('settings.alertHint')} />
+      <RadioGroup
+        label={t('window.title')}
         options={WINDOW_PRESETS}
         value={WINDOW_PRESETS.find((preset) => preset.label === current)}
         labelOf={(preset) => preset.label}
         onChange={choose}
       />
-      <Field
-        label={say('window.field')}
+      <TextField
+        label={t('window.field')}
         input="number"
         value={typing?.text ?? (duplicateAnyTime ? '' : String(duplicateWindowSec))}
-        problem={invalid && say('window.invalid')}
+        problem={invalid && t('window.invalid')}
         onChangeText={type}
         onBlur={() => !invalid && setTyping(null)}
       />
-      <Words kind="caption" tone="muted">
-        {`${say('window.explanation')} ${say('settings.anyTimeHint')}`}
-      </Words>
+      <AppText variant="caption" tone="muted">
+        {`${t('window.explanation')} ${t('settings.anyTimeHint')}`}
+      </AppText>
     </Card>
   );
 }

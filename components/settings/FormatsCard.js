@@ -5,11 +5,11 @@ import { FORMAT_NAMES, FORMATS } from '../../constants/formats';
 import { SPACE } from '../../constants/metrics';
 import { usePrompts } from '../../contexts/PromptContext';
 import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
-import { say } from '../../locales';
-import Card from '../Card';
-import Chip from '../Chip';
-import Line from '../Line';
-import Words from '../Words';
+import { t } from '../../locales';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import Chip from '../ui/Chip';
+import Row from '../ui/Row';
 
 export default function FormatsCard() {
   const { change } = useSettingsStore();
@@ -19,12 +19,12 @@ export default function FormatsCard() {
   function toggle(format) {
     const next = FORMAT_NAMES.filter((name) => formats.includes(name) !== (name === format));
     if (next.length > 0) change({ formats: next });
-    else notify(say('settings.lastFormat'));
+    else notify(t('settings.lastFormat'));
   }
 
   return (
-    <Card title={say('settings.formats')}>
-      <Line wrap style={styles.chips}>
+    <Card title={t('settings.formats')}>
+      <Row wrap style={styles.chips}>
         {FORMAT_NAMES.map((format) => (
           <Chip
             key={format}
@@ -36,10 +36,10 @@ export default function FormatsCard() {
             style={styles.chip}
           />
         ))}
-      </Line>
-      <Words kind="caption" tone="muted">
-        {say('settings.formatsHint')}
-      </Words>
+      </Row>
+      <AppText variant="caption" tone="muted">
+        {t('settings.formatsHint')}
+      </AppText>
     </Card>
   );
 }

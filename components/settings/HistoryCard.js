@@ -1,44 +1,44 @@
 // Export all history, and Delete all history.
 import { usePrompts } from '../../contexts/PromptContext';
+import { useHistorySize } from '../../hooks/useHistorySize';
 import { useScanBatches } from '../../hooks/useScanBatches';
-import { useStored } from '../../hooks/useStored';
-import { say } from '../../locales';
+import { t } from '../../locales';
 import { historySize } from '../../utils/sessionText';
-import Button from '../Button';
-import Card from '../Card';
-import Words from '../Words';
+import AppText from '../ui/AppText';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
 
 export default function HistoryCard() {
   const { confirm, notify } = usePrompts();
   const batches = useScanBatches();
-  const { data: size } = useStored(['size'], ({ store }) => store.browse.size());
+  const { data: size } = useHistorySize();
 
   async function removeAll() {
     const sure =
       (await confirm({
-        title: say('settings.deleteAllTitle'),
-        message: say('settings.deleteAllMessage', historySize(size)),
+        title: t('settings.deleteAllTitle'),
+        message: t('settings.deleteAllMessage', historySize(size)),
       })) &&
       (await confirm({
-        title: say('settings.deleteAllAgainTitle'),
-        message: say('settings.deleteAllAgainMessage'),
-        action: say('settings.deleteAllFinal'),
+        title: t('settings.deleteAllAgainTitle'),
+        message: t('settings.deleteAllAgainMessage'),
+        action: t('settings.deleteAllFinal'),
         // A double tap on the first dialog must not answer this one too.
         swapped: true,
       }));
-    if (sure && (await batches.removeAll())) notify(say('settings.deletedAll'));
+    if (sure && (await batches.removeAll())) notify(t('settings.deletedAll'));
   }
 
   return (
-    <Card title={say('settings.history')}>
-      {size && <Words>{say('history.size', historySize(size))}</Words>}
+    <Card title={t('settings.history')}>
+      {size && <AppText>{t('history.size', historySize(size))}</AppText>}
       <Button
-        label={say('settings.exportAll')}
+        label={t('settings.exportAll')}
         icon="share-outline"
         onPress={() => batches.shareCsv({})}
       />
       <Button
-        label={say('settings.deleteAll')}
+        label={t('settings.deleteAll')}
         icon="trash-outline"
         tone="danger"
         disabled={!size}

@@ -1,16 +1,16 @@
 // What happens on each scan: feedback, photo and place.
 import { useEffect, useState } from 'react';
 
-import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
-import { useShowing } from '../../hooks/useShowing';
-import { say } from '../../locales';
-import { position } from '../../services/position';
-import { attempt } from '../../utils/deadline';
-import Card from '../Card';
-import Words from '../Words';
 import SettingSwitch from './SettingSwitch';
+import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import { t } from '../../locales';
+import { position } from '../../services/position';
+import { attempt } from '../../utils/async';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
 
-const described = (key) => ({ label: say(`settings.${key}`), hint: say(`settings.${key}Hint`) });
+const described = (key) => ({ label: t(`settings.${key}`), hint: t(`settings.${key}Hint`) });
 
 export default function ScanningCard() {
   const { change, getState } = useSettingsStore();
@@ -18,7 +18,7 @@ export default function ScanningCard() {
   const [denied, setDenied] = useState(false);
 
   // Access can change in the device's settings, so it is read again on each return.
-  const showing = useShowing();
+  const showing = useIsScreenActive();
   useEffect(() => {
     if (!showing || !getState().locationTagging) return;
     attempt(position.isAllowed).then((allowed) => setDenied(allowed === false));
@@ -31,15 +31,15 @@ export default function ScanningCard() {
   }
 
   return (
-    <Card title={say('settings.scanning')}>
+    <Card title={t('settings.scanning')}>
       <SettingSwitch name="vibrate" {...described('vibrate')} />
       <SettingSwitch name="sound" {...described('sound')} />
       <SettingSwitch name="saveThumbnails" {...described('thumbnails')} />
       <SettingSwitch name="locationTagging" {...described('location')} onChange={setTagging} />
       {tagging && denied && (
-        <Words kind="label" tone="warning">
-          {say('settings.locationDenied')}
-        </Words>
+        <AppText variant="label" tone="warning">
+          {t('settings.locationDenied')}
+        </AppText>
       )}
     </Card>
   );

@@ -1,6 +1,6 @@
 // A switch for one setting.
 import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
-import SwitchRow from '../SwitchRow';
+import SwitchRow from '../ui/SwitchRow';
 
 export default function SettingSwitch({ name, ...props }) {
   const { change } = useSettingsStore();

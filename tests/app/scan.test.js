@@ -1,7 +1,5 @@
 import { Platform } from 'react-native';
 
-import { FORMAT_NAMES } from '../../constants/formats';
-import { PALETTES } from '../../constants/palette';
 import {
   camera,
   disk,
@@ -23,6 +21,8 @@ import {
   wait,
 } from './support/app';
 import { eventFor } from './support/camera';
+import { FORMAT_NAMES } from '../../constants/formats';
+import { PALETTES } from '../../constants/palette';
 
 const MINUTE = 60 * 1000;
 

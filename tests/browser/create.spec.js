@@ -1,9 +1,9 @@
-import { MAX_PAYLOAD } from '../../constants/limits';
-import { SWATCHES } from '../../constants/palette';
-import { contrastRatio } from '../../utils/contrast';
 import { readQrPng, textsIn } from './support/decoders';
 import { dataUri } from './support/driver';
 import { expect, qr, test } from './support/fixtures';
+import { MAX_PAYLOAD } from '../../constants/limits';
+import { SWATCHES } from '../../constants/palette';
+import { contrastRatio } from '../../creating/contrast';
 
 const sharePng = async (app) => (await app.download(() => app.button('Share').click())).bytes;
 

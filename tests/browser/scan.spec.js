@@ -1,10 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs';
 
-import { FORMAT_NAMES } from '../../constants/formats';
 import { bytesOf, textsIn } from './support/decoders';
 import { dataUri } from './support/driver';
 import { expect, qr, test } from './support/fixtures';
 import { storedImages, tapIntoSqlite } from './support/storage';
+import { FORMAT_NAMES } from '../../constants/formats';
 
 const PHOTOS = '../shared/photos';
 const camera = (page) =>

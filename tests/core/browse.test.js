@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { listItems } from '../../utils/historyItems';
 import { numbered, saveTexts, startRig } from './rig';
+import { listItems } from '../../components/history/listItems';
 
 async function allPages(store, options) {
   const pages = [];

@@ -2,11 +2,11 @@ import fs from 'node:fs';
 
 import * as fc from 'fast-check';
 
+import { MINUTE, numbered, qr, saveTexts, SECOND, startRig } from './rig';
 import { thumbnailPathOf } from '../../utils/filePaths';
 import { storable } from '../../utils/text';
 import { disk } from '../support/expoFileSystem';
 import { faults } from '../support/faults';
-import { MINUTE, numbered, qr, saveTexts, SECOND, startRig } from './rig';
 
 const guarded = (text) => (/^[=+\-@\t\r]/.test(text) ? `'${text}` : text);
 const thumbnails = () => disk.files('documents/thumbnails');
@@ -36,7 +36,7 @@ describe('export', () => {
     });
     await rig.store.scans.edit(second.id, { text: '=1+2', note: '@x\ny' }, 0);
 
-    const file = await rig.history.scansCsv({}, { sessionName: ' Aisle/4: Süd ' });
+    const file = await rig.exporter.scansCsv({}, { sessionName: ' Aisle/4: Süd ' });
     const time = /2026-03-14T19:02:00[+-]\d\d:\d\d/g;
     expect(file.name).toBe('scans-Aisle-4-Süd-2026-03-14-190200.csv');
     expect(disk.read(file.uri).toString().replace(time, 'T')).toBe(
@@ -64,7 +64,7 @@ describe('export', () => {
         await rig.scanner.sight(qr(data));
         const { id, seq, rawText } = rig.state().toast;
         await rig.store.scans.edit(id, { text: rawText, note }, 0);
-        expect(await rig.exported(rig.history.scansCsv({ seqs: [seq] }))).toMatchObject([
+        expect(await rig.exported(rig.exporter.scansCsv({ seqs: [seq] }))).toMatchObject([
           {
             text: guarded(data.toWellFormed().replaceAll('\0', '␀')),
             note: guarded(note),
@@ -82,7 +82,7 @@ describe('export', () => {
     await rig.scanner.endSession();
     await saveTexts(rig, ['other']);
     const texts = async (scope, options) =>
-      (await rig.exported(rig.history.scansCsv(scope, options))).map((row) => row.text);
+      (await rig.exported(rig.exporter.scansCsv(scope, options))).map((row) => row.text);
 
     const chosen = first.filter((_, at) => at % 2).reverse();
     expect(await texts({ seqs: chosen.map((scan) => scan.seq) })).toEqual(
@@ -108,14 +108,16 @@ describe('export', () => {
     await saveTexts(rig, numbered(1500));
     const onProgress = () =>
       (rig.connection.native.beforeRun = () => Promise.reject(new Error('I/O error')));
-    await expect(rig.finish(rig.history.scansCsv({}, { onProgress }))).rejects.toThrow('I/O error');
+    await expect(rig.finish(rig.exporter.scansCsv({}, { onProgress }))).rejects.toThrow(
+      'I/O error',
+    );
     expect(disk.files('cache')).toEqual([]);
   });
 
   test('a file system that never answers ends in a message', async () => {
     const rig = await startRig({ inMemory: true });
     rig.files.createTemporary = () => new Promise(() => {});
-    await expect(rig.finish(rig.history.scansCsv({}))).rejects.toThrow('did not answer');
+    await expect(rig.finish(rig.exporter.scansCsv({}))).rejects.toThrow('did not answer');
   });
 
   test('totals go by current text, most scanned first', async () => {
@@ -124,7 +126,7 @@ describe('export', () => {
     await rig.wait(MINUTE);
     await saveTexts(rig, ['bolt']);
     await rig.store.scans.edit(typo.id, { text: 'bolt', note: '' }, 0);
-    expect(await rig.exported(rig.history.totalsCsv(rig.sessions()[0].id))).toEqual([
+    expect(await rig.exported(rig.exporter.totalsCsv(rig.sessions()[0].id))).toEqual([
       {
         format: 'qr',
         text: 'bolt',
@@ -139,7 +141,7 @@ describe('export', () => {
   test('a session too long for shared text is refused with the way out', async () => {
     const rig = await startRig({ inMemory: true });
     await saveTexts(rig, numbered(20, 'x'.repeat(7000)));
-    await expect(rig.history.sessionText(rig.sessions()[0].id)).rejects.toThrow('Share it as CSV');
+    await expect(rig.exporter.sessionText(rig.sessions()[0].id)).rejects.toThrow('Share it as CSV');
   });
 });
 
@@ -166,8 +168,8 @@ describe('deleting', () => {
       0,
     );
     await rig.store.sessions.rename(rig.sessions()[0].id, 'SECRET name');
-    await rig.history.scansCsv({});
-    await rig.history.keepCode(CODE, 'AAAA');
+    await rig.exporter.scansCsv({});
+    await rig.codes.save(CODE, 'AAAA');
     const holding = () =>
       disk.files('.').filter((name) => fs.readFileSync(disk.path(name)).includes('SECRET'));
     expect(holding().length).toBeGreaterThan(31);
@@ -202,7 +204,7 @@ describe('deleting', () => {
   test('the sweep removes orphans and temporary files, and nothing else', async () => {
     const rig = await startRig();
     await rig.hold(qr('kept'));
-    await rig.history.keepCode(CODE, 'AAAA');
+    await rig.codes.save(CODE, 'AAAA');
     const wanted = disk.files('documents');
     const [unpatched] = await saveTexts(rig, ['killed before its patch']);
     for (const path of [
@@ -212,7 +214,7 @@ describe('deleting', () => {
     ]) {
       await rig.files.write(path, 'AAAA');
     }
-    await rig.history.scansCsv({});
+    await rig.exporter.scansCsv({});
 
     const sweeping = rig.history.sweep();
     // Written during the sweep, and not yet named by its record.

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { MAX_PAYLOAD } from '../../constants/limits';
-import { checkDraft, EMPTY_DRAFT } from '../../utils/codeDraft';
-import { drawingOfText } from '../../utils/qrDrawing';
+import { checkDraft, EMPTY_DRAFT } from '../../creating/draft';
+import { drawingOfText } from '../../creating/drawing';
 import { parseWindowSeconds } from '../../utils/settings';
 import { scanEditProblems } from '../../utils/validation';
 

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
+import { delay, MINUTE, numbered, qr, SECOND, startRig } from './rig';
 import { planThumbnail } from '../../utils/crop';
 import { disk } from '../support/expoFileSystem';
 import { faults } from '../support/faults';
-import { delay, MINUTE, numbered, qr, SECOND, startRig } from './rig';
 
 const never = () => new Promise(() => {});
 const HERE = { latitude: -33.86, longitude: 151.2, accuracyM: 8 };

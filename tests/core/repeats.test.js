@@ -1,5 +1,5 @@
-import { fillDisk } from '../support/connection';
 import { A, delay, HOUR, MINUTE, numbered, qr, SECOND, startRig } from './rig';
+import { fillDisk } from '../support/connection';
 
 const flags = (rig) => rig.scans().map((scan) => scan.isDuplicate);
 

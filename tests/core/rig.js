@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { assembleCore } from '../../contexts/assembleCore';
+import { createCore } from '../../core/index';
 import { files } from '../../services/files';
 import { DEFAULT_SETTINGS } from '../../utils/settings';
 import { openTestConnection } from '../support/connection';
@@ -148,7 +148,7 @@ export async function startRig({
     const { connection, settings, clock } = rig;
     Object.assign(
       rig,
-      await assembleCore({ connection, settings, devices, clock, newId: randomUUID }),
+      await createCore({ connection, settings, devices, clock, newId: randomUUID }),
     );
     rig.scanner.state.subscribe(
       ({ toast }, before) => toast && toast !== before.toast && rig.toasts.push(toast),

@@ -1,6 +1,6 @@
 // A day's work for each of the three scanning users, on the real core and a real database file.
-import { ean13, seededRandom } from '../support/workload';
 import { delay, HOUR, MINUTE, qr, SECOND, startRig } from './rig';
+import { ean13, seededRandom } from '../support/workload';
 
 const FRAME = 33;
 
@@ -53,7 +53,7 @@ test('a stocktake of 3,000 items is one session whose exported totals are the tr
 
   expect([undos, Object.keys(truth).length, rig.state().count]).toEqual([20, 400, 3000]);
   expect(rig.sessions()).toMatchObject([{ count: 3000 }]);
-  const totals = await rig.exported(rig.history.totalsCsv(rig.sessions()[0].id));
+  const totals = await rig.exported(rig.exporter.totalsCsv(rig.sessions()[0].id));
   expect(Object.fromEntries(totals.map(({ text, count }) => [text, Number(count)]))).toEqual(truth);
 });
 

@@ -1,15 +1,15 @@
 // The app's core on a database file in real time, with no devices: for kill tests and the benchmark.
 import { randomUUID } from 'node:crypto';
 
-import { assembleCore } from '../../contexts/assembleCore';
+import { openTestConnection } from './connection';
+import { createCore } from '../../core/index';
 import { deviceClock } from '../../services/clock';
 import { DEFAULT_SETTINGS } from '../../utils/settings';
-import { openTestConnection } from './connection';
 
 export async function startBareCore(path, { files, clock = deviceClock } = {}) {
   const connection = await openTestConnection(path);
   const values = { ...DEFAULT_SETTINGS, saveThumbnails: false };
-  const core = await assembleCore({
+  const core = await createCore({
     connection,
     clock,
     newId: randomUUID,

@@ -1,6 +1,6 @@
 // A connection for Node: expo-sqlite's own statement class over the stand-in native module.
-import { SQLiteStatement } from '../../node_modules/expo-sqlite/build/SQLiteStatement';
 import { NativeDatabase, NativeStatement } from './nativeSqlite';
+import { SQLiteStatement } from '../../node_modules/expo-sqlite/build/SQLiteStatement';
 
 export async function openTestConnection(path = ':memory:') {
   const native = new NativeDatabase(path);

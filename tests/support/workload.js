@@ -1,8 +1,8 @@
 // Seeded, realistic scans, and databases filled with them.
 import { randomUUID } from 'node:crypto';
 
-import { openStore } from '../../database';
 import { openTestConnection } from './connection';
+import { openStore } from '../../database';
 
 /** A seeded source of numbers in [0, 1). */
 export function seededRandom(seed) {

@@ -5,10 +5,10 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { AppState, Linking, Share, Vibration } from 'react-native';
 import { Svg } from 'react-native-svg';
 
-import { disk } from '../../support/expoFileSystem';
-import { clearFaults, faults, faulty, mayFail } from '../../support/faults';
 import { camera, eventFor } from './camera';
 import { phone } from './devices';
+import { disk } from '../../support/expoFileSystem';
+import { clearFaults, faults, faulty, mayFail } from '../../support/faults';
 
 const appStateListeners = new Set();
 
@@ -102,7 +102,7 @@ export async function type(label, text) {
 
 /** Gives the hidden copy of a QR code its layout, as the native side would. */
 export async function letDraw() {
-  fireEvent(screen.getByTestId('painter', { includeHiddenElements: true }), 'layout');
+  fireEvent(screen.getByTestId('qr-renderer', { includeHiddenElements: true }), 'layout');
   await wait(300);
 }
 

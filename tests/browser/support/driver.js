@@ -3,8 +3,8 @@ import { readFile } from 'node:fs/promises';
 
 import bwip from 'bwip-js';
 
-import { parseCsv } from '../../support/csv';
 import { installTestCamera } from './testCamera';
+import { parseCsv } from '../../support/csv';
 
 const SYMBOLOGIES = { qr: 'qrcode' };
 

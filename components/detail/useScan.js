@@ -1,0 +1,17 @@
+// Queries for one scan.
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+
+async function readDetail(store, id) {
+  const scan = await store.scans.get(id);
+  if (!scan) return null;
+  return {
+    scan,
+    session: await store.sessions.get(scan.sessionId),
+    others: await store.scans.othersLike(scan),
+  };
+}
+
+export const useScan = (id) => useStoreQuery(['scan', id], ({ store }) => store.scans.get(id));
+
+export const useScanDetail = (id) =>
+  useStoreQuery(['detail', id], ({ store }) => readDetail(store, id));

@@ -1,4 +1,0 @@
-// Loads the decoder with the page, so that scanning works if the connection goes before Scan opens.
-import './Viewfinder';
-import './Viewfinder/sampleCodes';
-import './hiddenScreens.css';

@@ -1,0 +1,46 @@
+// Connects one mounting of the camera to the scanner, and tells how the camera is doing.
+import { useEffect, useMemo, useRef, useState } from 'react';
+
+import { TIMEOUTS } from '../../constants/durations';
+import { useCore } from '../../contexts/CoreContext';
+
+/** `status` is 'starting', 'ready' or 'unavailable'. The handlers never change. */
+export function useCameraStatus() {
+  const { scanner } = useCore();
+  const [status, setStatus] = useState('starting');
+  const cameraRef = useRef(null);
+  const linked = useRef(false);
+
+  useEffect(() => {
+    // Android reports no error for a camera that another app holds. It just never gets ready.
+    const timer = setTimeout(
+      () => setStatus((now) => (now === 'starting' ? 'unavailable' : now)),
+      TIMEOUTS.cameraStart,
+    );
+    return () => {
+      clearTimeout(timer);
+      linked.current = false;
+      scanner.setCamera(null);
+    };
+  }, [scanner]);
+
+  const handlers = useMemo(() => {
+    function link(ready) {
+      if (!cameraRef.current) return;
+      linked.current = ready;
+      scanner.setCamera(ready ? { takeStill: () => cameraRef.current?.takeStill() } : null);
+      setStatus(ready ? 'ready' : 'unavailable');
+    }
+    return {
+      onReady: () => link(true),
+      onFault: () => link(false),
+      onSighting(event) {
+        // A sighting proves that the camera works, whatever it has reported.
+        if (!linked.current) link(true);
+        scanner.sight(event);
+      },
+    };
+  }, [scanner]);
+
+  return { status, cameraRef, handlers };
+}

@@ -1,0 +1,33 @@
+// What runs beside a working camera: the screen stays awake, the position fresh, the tones loaded.
+import { useEffect } from 'react';
+
+import { READING } from '../../constants/durations';
+import { useScannerState } from '../../contexts/CoreContext';
+import { useSetting } from '../../contexts/SettingsContext';
+import { useChangedWithin } from '../../hooks/useChangedWithin';
+import { position } from '../../services/position';
+import { keepScreenAwake } from '../../services/screenAwake';
+import { prepareTones } from '../../services/tones';
+import { attempt } from '../../utils/async';
+
+export function useScanningDevices() {
+  const lastScanId = useScannerState((state) => state.lastScanId);
+  const inUse = useChangedWithin(lastScanId, READING.screenAwake);
+  useEffect(() => {
+    if (!inUse) return undefined;
+    const release = keepScreenAwake();
+    return () => void release();
+  }, [inUse]);
+
+  const tagging = useSetting('locationTagging');
+  useEffect(() => {
+    if (!tagging) return undefined;
+    const stop = position.watch();
+    return () => void stop();
+  }, [tagging]);
+
+  const sound = useSetting('sound');
+  useEffect(() => {
+    if (sound) attempt(prepareTones);
+  }, [sound]);
+}

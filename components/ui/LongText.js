@@ -1,0 +1,15 @@
+// A code's full text, selectable. A very long one scrolls, so that the actions stay in reach.
+import { ScrollView, StyleSheet } from 'react-native';
+
+import AppText from './AppText';
+import { showControls } from '../../utils/text';
+
+export default function LongText({ text }) {
+  return (
+    <ScrollView nestedScrollEnabled tabIndex={0} style={styles.area}>
+      <AppText selectable>{showControls(text)}</AppText>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ area: { maxHeight: 220 } });

@@ -1,0 +1,76 @@
+// A labelled text input with its error. `input` picks the keyboard.
+import { useEffect, useRef } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import AppText from './AppText';
+import ErrorText from './ErrorText';
+import { RADIUS, SPACE, TARGET } from '../../constants/metrics';
+import { TEXT_SCALE, TYPE } from '../../constants/typography';
+import { usePalette } from '../../contexts/PaletteContext';
+
+// Turning spell checking off also stops iOS from curling quotes and joining dashes.
+export const AS_TYPED = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  spellCheck: false,
+  autoComplete: 'off',
+};
+
+const INPUTS = {
+  plain: {},
+  exact: AS_TYPED,
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  url: { ...AS_TYPED, inputMode: 'url' },
+  email: { ...AS_TYPED, inputMode: 'email' },
+  phone: { ...AS_TYPED, inputMode: 'tel' },
+  number: { ...AS_TYPED, inputMode: 'numeric' },
+  prose: { multiline: true },
+  multiline: { ...AS_TYPED, multiline: true },
+};
+
+/** Each new `focusRequest` focuses the input, which also scrolls it into view. */
+export default function TextField({ label, input = 'plain', problem, focusRequest, ...props }) {
+  const palette = usePalette();
+  const inputRef = useRef(null);
+  useEffect(() => {
+    if (focusRequest) inputRef.current.focus();
+  }, [focusRequest]);
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="label" tone="muted">
+        {label}
+      </AppText>
+      <TextInput
+        ref={inputRef}
+        aria-label={label}
+        aria-invalid={Boolean(problem)}
+        maxFontSizeMultiplier={TEXT_SCALE.page}
+        style={[
+          styles.input,
+          INPUTS[input].multiline && styles.multiline,
+          {
+            color: palette.text,
+            backgroundColor: palette.card,
+            borderColor: problem ? palette.danger : palette.outline,
+          },
+        ]}
+        {...INPUTS[input]}
+        {...props}
+      />
+      <ErrorText message={problem} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.sm },
+  input: {
+    ...TYPE.input,
+    minHeight: TARGET,
+    padding: SPACE.md,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.row,
+  },
+  multiline: { minHeight: 120, maxHeight: 220, textAlignVertical: 'top' },
+});

@@ -1,0 +1,25 @@
+// Anything that can be tapped: it is at least a thumb wide and high, and dims when pressed.
+import { Pressable, StyleSheet } from 'react-native';
+
+import { TARGET } from '../../constants/metrics';
+
+export default function Touchable({ role = 'button', style, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: TARGET, minHeight: TARGET },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

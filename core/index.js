@@ -1,0 +1,24 @@
+// Joins the parts of the app that need no React: for the app, the tests and the benchmark alike.
+import { createCodeLibrary } from '../creating';
+import { openStore } from '../database';
+import { createExporter } from '../exchange/exporting';
+import { createHistory } from '../history';
+import { startScanner } from '../scanning/scanner';
+
+/**
+ * `devices` is what the core needs of a phone. Each is described in its file in services/:
+ * `files`, `position`, `signal(outcome, settings)` and `makeThumbnail(still, bounds)`.
+ * `clock` gives `wall()` and `monotonic()`; `settings` gives `getState()` and `change(values)`.
+ */
+export async function createCore({ connection, settings, devices, clock, newId }) {
+  const store = await openStore(connection, newId);
+  const parts = { store, settings, devices, files: devices.files, clock, newId };
+  const history = createHistory(parts);
+  return {
+    store,
+    history,
+    scanner: await startScanner({ ...parts, history }),
+    exporter: createExporter({ ...parts, history }),
+    codes: createCodeLibrary(parts),
+  };
+}

@@ -1,0 +1,16 @@
+// Every user-facing text, in English.
+import common from './common';
+import create from './create';
+import errors from './errors';
+import history from './history';
+import scan from './scan';
+import settings from './settings';
+
+export default {
+  ...common,
+  ...create,
+  ...errors,
+  ...history,
+  ...scan,
+  ...settings,
+};

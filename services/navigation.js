@@ -1,0 +1,4 @@
+// Going back. A screen opened by a link has nothing behind it.
+import { router } from 'expo-router';
+
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));

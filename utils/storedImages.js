@@ -1,0 +1,15 @@
+// Storing an image together with the record that names it, so that neither is left alone.
+import { attempt, withTimeout } from './async';
+
+export const discardImage = (files, path) => attempt(() => withTimeout(() => files.remove([path])));
+
+/** `claim()` writes the record, and resolves to whether it did. */
+export async function storeImage(files, path, base64, claim) {
+  let claimed = false;
+  try {
+    await withTimeout(() => files.write(path, base64));
+    claimed = await claim();
+  } finally {
+    if (!claimed) discardImage(files, path);
+  }
+}
