@@ -15,7 +15,11 @@ export function createRecorder({ store, clock, now, newId, position, onLocationD
   }
 
   /** Resolves after the commit. `byHand` is Add one, which is never flagged. */
-  return async function record({ code, seen }, settings, byHand) {
+  return async function record(
+    { seen = { first: now(), last: now() }, ...code },
+    settings,
+    byHand,
+  ) {
     const id = newId();
     const scannedAt = clock.wall();
     const firstSeenWall = scannedAt - (now() - seen.first);
@@ -32,6 +36,6 @@ export function createRecorder({ store, clock, now, newId, position, onLocationD
 
     judge.noteSaved(saved.seq);
     if (locating) attempt(() => patchPlace(id, locating));
-    return { ...code, ...saved, id, scannedAt, outcome: outcomeOf(saved, settings) };
+    return { ...code, ...saved, id, seen, scannedAt, outcome: outcomeOf(saved, settings) };
   };
 }

@@ -1,18 +1,12 @@
 // The core job: sighting → normalise → confirm and debounce → one queued write → feedback.
 import { createStore } from 'zustand/vanilla';
 
-import { normaliseSighting } from './normalise';
-import { createPhotographer } from './photographer';
-import { createReadTracker } from './readTracker';
 import { createRecorder } from './recorder';
 import { createSteadyClock } from './steadyClock';
+import { createWatcher } from './watcher';
 import { READING } from '../constants/durations';
 import { attempt } from '../utils/async';
 
-/**
- * `devices` gives `signal(outcome, settings)`, `position`, `keepStill(scanId, still, bounds)` and
- * `removeScan(scan)`. `settings` gives `getState()` and `change(values)`.
- */
 export async function startScanner({ store, settings, devices, history, clock, newId }) {
   const state = createStore(() => ({
     sessionOpen: false,
@@ -26,23 +20,15 @@ export async function startScanner({ store, settings, devices, history, clock, n
   }));
   const steady = createSteadyClock(clock);
   const { now } = steady;
-  const tracker = createReadTracker(now);
-  const photographer = createPhotographer({
+  const { position } = devices;
+  const write = createRecorder({ store, clock, now, newId, position, onLocationDenied });
+  const watcher = createWatcher({
     now,
-    keep: async (scanId, still, bounds) =>
+    settings,
+    record,
+    keepStill: async (scanId, still, bounds) =>
       history.keepThumbnail(scanId, await devices.makeThumbnail(still, bounds)),
   });
-  const { position } = devices;
-  const record = createRecorder({ store, clock, now, newId, position, onLocationDenied });
-  let camera = null;
-
-  const isLooking = () => camera !== null && state.getState().failure === null;
-
-  function followLooking() {
-    if (isLooking()) tracker.resume();
-    else tracker.pause();
-    photographer.setCamera(isLooking() ? camera : null);
-  }
 
   function onLocationDenied() {
     if (settings.getState().locationBannerShown) return;
@@ -50,27 +36,26 @@ export async function startScanner({ store, settings, devices, history, clock, n
     state.setState({ locationBanner: true });
   }
 
-  async function save(read, byHand) {
+  async function record(code, byHand) {
     const current = settings.getState();
     let scan;
     try {
-      scan = await record(read, current, byHand);
+      scan = await write(code, current, byHand);
     } catch (error) {
-      if (!byHand) tracker.forget(read);
       const unsaved = (state.getState().failure?.unsaved ?? 0) + 1;
       state.setState({ failure: { unsaved, error }, toast: null });
-      followLooking();
-      return;
+      watcher.setPaused('failure', true);
+      return null;
     }
     state.setState({
       sessionOpen: true,
       count: scan.sessionCount,
-      toast: { ...scan, read },
+      toast: scan,
       lastScanId: scan.id,
       ...(scan.outcome === 'duplicate' && { lastDuplicateId: scan.id }),
     });
     attempt(() => devices.signal(scan.outcome, current));
-    if (current.saveThumbnails && !byHand) photographer.request(read, scan.id);
+    return scan;
   }
 
   /** With an id, only if the toast still shows that scan. */
@@ -88,22 +73,9 @@ export async function startScanner({ store, settings, devices, history, clock, n
     state,
     clearToast,
 
-    /** `{ takeStill }` once the camera is ready, and null when it goes off. */
-    setCamera(next) {
-      camera = next;
-      followLooking();
-    },
+    ...watcher,
 
-    /** Takes one camera event. For an accepted read, returns the promise of its save. */
-    sight(event) {
-      const code = isLooking() && normaliseSighting(event);
-      if (!code || !settings.getState().formats.includes(code.format)) return undefined;
-      const { read, accepted } = tracker.sight(code, event.bounds);
-      photographer.noteSighting(read);
-      return accepted ? save(read, false) : undefined;
-    },
-
-    addOne: (toast) => save(toast.read, true),
+    addOne: ({ format, rawText, seen }) => record({ format, rawText, seen }, true),
 
     async undo(toast) {
       await history.removeScans({ seqs: [toast.seq] });
@@ -119,7 +91,7 @@ export async function startScanner({ store, settings, devices, history, clock, n
 
     dismissFailure() {
       state.setState({ failure: null });
-      followLooking();
+      watcher.setPaused('failure', false);
     },
 
     dismissLocationBanner: () => state.setState({ locationBanner: false }),
