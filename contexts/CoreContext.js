@@ -18,7 +18,8 @@ import { makeThumbnail } from '../services/imaging';
 import { position } from '../services/position';
 import { signal } from '../services/signal';
 import { isOpenElsewhere, openConnection, retryOpening } from '../services/sqlite';
-import { attempt, withTimeout } from '../utils/async';
+import { withTimeout } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 
 const [Context, useCore] = requiredContext('core');
 export { useCore };
@@ -48,7 +49,7 @@ async function start(settings) {
     core.history.sweep();
     return { ...core, queries };
   } catch (error) {
-    await attempt(() => connection.closeAsync());
+    await bestEffort('afterFailure', () => connection.closeAsync());
     throw error;
   }
 }

@@ -10,7 +10,7 @@ import { requiredContext } from './requiredContext';
 import { useSetting } from './SettingsContext';
 import { PALETTES } from '../constants/palette';
 import { applyTheme } from '../services/system';
-import { attempt } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 
 const [Context, usePalette] = requiredContext('palette');
 export { usePalette };
@@ -34,7 +34,7 @@ export function PaletteProvider({ children }) {
     applyTheme(theme);
   }, [theme]);
   useEffect(() => {
-    attempt(() => setBackgroundColorAsync(PALETTES[scheme].page));
+    bestEffort('systemTheme', () => setBackgroundColorAsync(PALETTES[scheme].page));
   }, [scheme]);
 
   return (

@@ -4,8 +4,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { t } from '../locales';
 import { explain } from '../services/failures';
-
-class Cancelled extends Error {}
+import { Cancelled } from '../utils/errors';
 
 export function createPrompts() {
   const state = createStore(() => ({ dialogs: [], notice: null, tasks: [], progress: null }));

@@ -2,7 +2,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import { TIMEOUTS } from '../constants/durations';
-import { attempt, withTimeout } from '../utils/async';
+import { withTimeout } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 import { DEFAULT_SETTINGS, parseSetting } from '../utils/settings';
 
 const NAMES = Object.keys(DEFAULT_SETTINGS);
@@ -10,7 +11,7 @@ const keyOf = (name) => `settings.${name}`;
 
 /** The state also holds `problem`: the key, under `errors`, of something to tell the user. */
 export async function loadSettings(storage) {
-  const pairs = await attempt(() =>
+  const pairs = await bestEffort('settings', () =>
     withTimeout(() => storage.multiGet(NAMES.map(keyOf)), TIMEOUTS.settings),
   );
   const stored = new Map(pairs);

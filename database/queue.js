@@ -1,5 +1,5 @@
 // One ordered queue for all access to the connection. expo-sqlite orders nothing itself.
-import { attempt } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 
 function prefixed(values = {}) {
   const parameters = {};
@@ -19,7 +19,7 @@ export function createQueue(connection) {
     } catch (error) {
       // A failed statement fails again on finalising, with a message that hides the cause.
       statements.delete(sql);
-      await attempt(() => statement.finalizeAsync());
+      await bestEffort('afterFailure', () => statement.finalizeAsync());
       throw error;
     }
   }
@@ -39,7 +39,7 @@ export function createQueue(connection) {
         return result;
       } catch (error) {
         // On a full disk SQLite has rolled back already, and this second error must not win.
-        await attempt(() => db.exec('ROLLBACK'));
+        await bestEffort('afterFailure', () => db.exec('ROLLBACK'));
         throw error;
       }
     },

@@ -1,5 +1,5 @@
 // Opening, ending and naming sessions. Their counts are kept by the schema's triggers.
-import { attempt } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 import { storable } from '../utils/text';
 
 // With no time given, a session ends at its last scan.
@@ -38,7 +38,7 @@ export function createSessionStore({ enqueue, write }) {
     expire: (at) =>
       write('sessions', (db) => {
         overdue ??= { at };
-        return attempt(() => settleExpiry(db));
+        return bestEffort('sessionExpiry', () => settleExpiry(db));
       }),
 
     resume: (id, at) =>

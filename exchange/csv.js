@@ -1,7 +1,8 @@
 // The one CSV writer: RFC 4180, UTF-8 with a byte-order mark, CRLF.
 import Papa from 'papaparse';
 
-import { attempt, withTimeout } from '../utils/async';
+import { withTimeout } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 
 // The library's own pattern misses text that spans lines.
 const OPTIONS = { escapeFormulae: /^[=+\-@\t\r]/, newline: '\r\n' };
@@ -16,7 +17,7 @@ export async function writeCsv({ files, name, columns }, fill) {
     await fill((rows) => withTimeout(() => file.append(lines(rows))));
     return file;
   } catch (error) {
-    attempt(() => file.remove());
+    bestEffort('temporaryFiles', () => file.remove());
     throw error;
   }
 }

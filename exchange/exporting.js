@@ -2,6 +2,7 @@
 import { MAX_LENGTH } from '../constants/limits';
 import { t } from '../locales';
 import { writeCsv } from './csv';
+import { UserError } from '../utils/errors';
 import { fileStamp, isoTime } from '../utils/times';
 
 const SCAN_COLUMNS = ['scannedAt', 'format', 'text', 'note', 'latitude', 'longitude', 'edited'];
@@ -61,7 +62,7 @@ export function createExporter({ store, history, files, clock }) {
       let text = '';
       await store.batches.read({ sessionId }, ['text', 'note'], (scans) => {
         text += `${scans.map(scanAsText).join('\n')}\n`;
-        if (text.length > MAX_LENGTH.sharedText) throw new Error(t('errors.textTooLong'));
+        if (text.length > MAX_LENGTH.sharedText) throw new UserError(t('errors.textTooLong'));
       });
       return text.slice(0, -1);
     },

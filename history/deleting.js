@@ -1,5 +1,6 @@
 // Deleting scans together with their files.
-import { attempt, withTimeout } from '../utils/async';
+import { withTimeout } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 import { THUMBNAILS_FOLDER } from '../utils/filePaths';
 
 const FILES_PER_STEP = 500;
@@ -9,7 +10,7 @@ export function createDeleter({ store, files }) {
     /** Records go first. A file that will not go is an orphan for the next launch's sweep. */
     async removeScans(scope, onProgress) {
       const paths = await store.batches.remove(scope);
-      await attempt(async () => {
+      await bestEffort('fileRemoval', async () => {
         for (let done = 0; done < paths.length; done += FILES_PER_STEP) {
           onProgress?.({ done, total: paths.length });
           await withTimeout(() => files.remove(paths.slice(done, done + FILES_PER_STEP)));

@@ -1,6 +1,7 @@
 // Removes what a kill or a failure left behind: temporary files, and images with no record.
 import { SWEEP } from '../constants/durations';
-import { attempt, sleep } from '../utils/async';
+import { sleep } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 import { CODES_FOLDER, scanIdOfThumbnail, THUMBNAILS_FOLDER } from '../utils/filePaths';
 
 async function sweepCodes({ store, files }) {
@@ -30,7 +31,7 @@ async function sweepThumbnails({ store, files }) {
  */
 export const sweepLeftovers = (parts) =>
   Promise.all([
-    attempt(() => parts.files.clearTemporary()),
-    attempt(() => sweepCodes(parts)),
-    attempt(() => sweepThumbnails(parts)),
+    bestEffort('temporaryFiles', () => parts.files.clearTemporary()),
+    bestEffort('fileRemoval', () => sweepCodes(parts)),
+    bestEffort('fileRemoval', () => sweepThumbnails(parts)),
   ]);

@@ -3,7 +3,8 @@ import { TIMEOUTS } from '../constants/durations';
 import { usePrompts } from '../contexts/PromptContext';
 import { t } from '../locales';
 import { shareFile, shareText } from '../services/sharing';
-import { attempt, withTimeout } from '../utils/async';
+import { withTimeout } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 
 /** Returns `share({ key, label }, prepare)`. `prepare(onProgress)` gives a text or a file. */
 export function useSharing() {
@@ -18,6 +19,6 @@ export function useSharing() {
         (typeof item === 'string' ? shareText : shareFile)(item),
       );
       // The sheet may stay open for any time. This waits only long enough to drop a double tap.
-      await attempt(() => withTimeout(() => sending, TIMEOUTS.shareSheet));
+      await bestEffort('shareSheet', () => withTimeout(() => sending, TIMEOUTS.shareSheet));
     });
 }

@@ -1,6 +1,7 @@
 // Finds where a scan was made: a recent fix, else one fresh fix, within one deadline.
 import { POSITION } from '../constants/durations';
-import { attempt, withTimeout } from '../utils/async';
+import { withTimeout } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 
 /** `position` gives `isAllowed()`, `lastKnown(maxAge)` and `current()`; `now` is the steady clock. */
 export function createLocator({ position, now }) {
@@ -9,7 +10,7 @@ export function createLocator({ position, now }) {
 
   function freshFix() {
     if (!request || now() - request.at >= POSITION.timeout) {
-      const started = { at: now(), fix: attempt(() => position.current()) };
+      const started = { at: now(), fix: bestEffort('afterFailure', () => position.current()) };
       started.fix.then(() => {
         if (request === started) request = null;
       });
@@ -20,10 +21,12 @@ export function createLocator({ position, now }) {
 
   async function find() {
     if (!(await position.isAllowed())) return { locationStatus: 'denied' };
-    const fix = (await attempt(() => position.lastKnown(POSITION.oldestFix))) ?? (await freshFix());
+    const fix =
+      (await bestEffort('afterFailure', () => position.lastKnown(POSITION.oldestFix))) ??
+      (await freshFix());
     return fix && { locationStatus: 'ok', ...fix };
   }
 
   /** Resolves to the scan's location fields, or to null when there is no fix in time. */
-  return () => attempt(() => withTimeout(find, POSITION.timeout));
+  return () => bestEffort('afterFailure', () => withTimeout(find, POSITION.timeout));
 }

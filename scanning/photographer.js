@@ -1,6 +1,7 @@
 // Takes one still at a time for saved scans. No photo is better than the wrong item's.
 import { READING, STILLS } from '../constants/durations';
-import { attempt, withTimeout } from '../utils/async';
+import { withTimeout } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 
 /** `keep(scanId, still, bounds)` stores a still; `now` is the steady clock. */
 export function createPhotographer({ now, keep }) {
@@ -14,13 +15,13 @@ export function createPhotographer({ now, keep }) {
 
   async function shoot(read, scanId) {
     const { bounds } = read;
-    const taking = attempt(() => camera.takeStill());
+    const taking = bestEffort('afterFailure', () => camera.takeStill());
     try {
       const still = await withTimeout(() => taking, STILLS.timeout);
       if (still && isInScene(read)) await withTimeout(() => keep(scanId, still, bounds));
     } finally {
       // Also reaches a still that arrives after its deadline.
-      taking.then((still) => attempt(() => still?.release()));
+      taking.then((still) => bestEffort('release', () => still?.release()));
     }
   }
 
@@ -39,7 +40,7 @@ export function createPhotographer({ now, keep }) {
     const scanId = waiting.get(read);
     waiting.delete(read);
     busy = true;
-    await attempt(() => shoot(read, scanId));
+    await bestEffort('photo', () => shoot(read, scanId));
     busy = false;
     takeNext();
   }

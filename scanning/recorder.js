@@ -1,7 +1,7 @@
 // Writes one record for a read, and patches its place in afterwards.
 import { createDuplicateJudge, outcomeOf } from './duplicates';
 import { createLocator } from './locator';
-import { attempt } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 
 export function createRecorder({ store, clock, now, newId, position, onLocationDenied }) {
   const judge = createDuplicateJudge(now);
@@ -35,7 +35,7 @@ export function createRecorder({ store, clock, now, newId, position, onLocationD
     const saved = await saving;
 
     judge.noteSaved(saved.seq);
-    if (locating) attempt(() => patchPlace(id, locating));
+    if (locating) bestEffort('position', () => patchPlace(id, locating));
     return { ...code, ...saved, id, seen, scannedAt, outcome: outcomeOf(saved, settings) };
   };
 }

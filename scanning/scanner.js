@@ -5,7 +5,7 @@ import { createRecorder } from './recorder';
 import { createSteadyClock } from './steadyClock';
 import { createWatcher } from './watcher';
 import { READING } from '../constants/durations';
-import { attempt } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 
 export async function startScanner({ store, settings, devices, history, clock, newId }) {
   const state = createStore(() => ({
@@ -54,7 +54,7 @@ export async function startScanner({ store, settings, devices, history, clock, n
       lastScanId: scan.id,
       ...(scan.outcome === 'duplicate' && { lastDuplicateId: scan.id }),
     });
-    attempt(() => devices.signal(scan.outcome, current));
+    devices.signal(scan.outcome, current);
     return scan;
   }
 
@@ -67,7 +67,7 @@ export async function startScanner({ store, settings, devices, history, clock, n
 
   await store.sessions.expire(null);
   await refreshSession();
-  store.onChange((change) => change === 'sessions' && attempt(refreshSession));
+  store.onChange((change) => change === 'sessions' && bestEffort('counter', refreshSession));
 
   return {
     state,

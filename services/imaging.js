@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { files } from './files';
 import { QR_IMAGE, THUMBNAIL } from '../constants/limits';
-import { attempt } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 import { planThumbnail } from '../utils/crop';
 
 async function encode(source, { crop, resize }, options) {
@@ -15,11 +15,11 @@ async function encode(source, { crop, resize }, options) {
     if (resize) context.resize(resize);
     image = await context.renderAsync();
     const saved = await image.saveAsync({ ...options, base64: true });
-    attempt(() => files.discard(saved.uri));
+    bestEffort('temporaryFiles', () => files.discard(saved.uri));
     return saved.base64;
   } finally {
     // Only the browser's rendered image has an address, and release() does not free it.
-    if (image?.uri) attempt(() => files.discard(image.uri));
+    if (image?.uri) bestEffort('temporaryFiles', () => files.discard(image.uri));
     image?.release();
     context.release();
   }

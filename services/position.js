@@ -1,7 +1,7 @@
 // The device's position.
 import * as Location from 'expo-location';
 
-import { attempt } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 
 // High accuracy means GPS, which works offline. Android's settings dialog would cover the scanner.
 const OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
@@ -25,10 +25,10 @@ export const position = {
 
   /** Keeps the last known fix fresh, also for someone standing still. Returns how to stop. */
   watch() {
-    const watching = attempt(async () => {
+    const watching = bestEffort('positionWatch', async () => {
       if (!(await position.isAllowed())) return null;
       return Location.watchPositionAsync({ ...OPTIONS, distanceInterval: 0 }, () => {});
     });
-    return () => attempt(async () => (await watching)?.remove());
+    return () => bestEffort('release', async () => (await watching)?.remove());
   },
 };

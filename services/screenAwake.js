@@ -1,12 +1,12 @@
 // Keeps the screen on. A refusal only means that the screen sleeps as usual.
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-import { attempt } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 
 const TAG = 'scanning';
 
 /** Returns how to let go. */
 export function keepScreenAwake() {
-  const holding = attempt(() => activateKeepAwakeAsync(TAG));
-  return () => holding.then(() => attempt(() => deactivateKeepAwake(TAG)));
+  const holding = bestEffort('keepAwake', () => activateKeepAwakeAsync(TAG));
+  return () => holding.then(() => bestEffort('release', () => deactivateKeepAwake(TAG)));
 }

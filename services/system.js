@@ -3,9 +3,10 @@ import { setStringAsync } from 'expo-clipboard';
 import { Appearance, Linking } from 'react-native';
 
 import { t } from '../locales';
+import { UserError } from '../utils/errors';
 
 export async function copyText(text) {
-  if (!(await setStringAsync(text))) throw new Error(t('errors.noAnswer'));
+  if (!(await setStringAsync(text))) throw new UserError(t('errors.noAnswer'));
 }
 
 export const openLink = (href) => Linking.openURL(href);

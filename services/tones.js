@@ -1,7 +1,7 @@
 // The two optional tones.
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
-import { attempt } from '../utils/async';
+import { bestEffort } from '../utils/bestEffort';
 
 // Otherwise iOS starts its audio session anew for each tone, which delays it.
 const OPTIONS = { keepAudioSessionActive: true };
@@ -12,7 +12,9 @@ let players = null;
 export function prepareTones() {
   if (players) return;
   // Whoever turned sound on wants it with the ringer off too, and over their music.
-  attempt(() => setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }));
+  bestEffort('sound', () =>
+    setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }),
+  );
   players = {
     scan: createAudioPlayer(require('../assets/tones/scan.wav'), OPTIONS),
     duplicate: createAudioPlayer(require('../assets/tones/duplicate.wav'), OPTIONS),

@@ -3,19 +3,16 @@ import pTimeout from 'p-timeout';
 
 import { TIMEOUTS } from '../constants/durations';
 import { t } from '../locales';
+import { UserError } from './errors';
 
 /** `call` may return a value or a promise, or throw. */
 export const withTimeout = (call, milliseconds = TIMEOUTS.deviceCall) =>
-  pTimeout((async () => call())(), { milliseconds, message: t('errors.noAnswer') });
+  pTimeout((async () => call())(), {
+    milliseconds,
+    fallback() {
+      throw new UserError(t('errors.noAnswer'));
+    },
+  });
 
 export const sleep = (milliseconds = 0) =>
   new Promise((resolve) => setTimeout(resolve, milliseconds));
-
-/** For extras, such as a buzz, whose failure must not reach the scan. Null when it fails. */
-export async function attempt(call) {
-  try {
-    return await call();
-  } catch {
-    return null;
-  }
-}

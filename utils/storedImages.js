@@ -1,7 +1,9 @@
 // Storing an image together with the record that names it, so that neither is left alone.
-import { attempt, withTimeout } from './async';
+import { withTimeout } from './async';
+import { bestEffort } from './bestEffort';
 
-export const discardImage = (files, path) => attempt(() => withTimeout(() => files.remove([path])));
+export const discardImage = (files, path) =>
+  bestEffort('fileRemoval', () => withTimeout(() => files.remove([path])));
 
 /** `claim()` writes the record, and resolves to whether it did. */
 export async function storeImage(files, path, base64, claim) {

@@ -1,7 +1,7 @@
 // Sends each video frame to the decoding worker, and reports its codes as a phone's camera does.
 import wasmAddress from 'zxing-wasm/reader/zxing_reader.wasm';
 
-import { attempt } from '../../utils/async';
+import { bestEffort } from '../../utils/bestEffort';
 
 // A short queue, so that one slow frame does not cost the next ones.
 const MOST_IN_FLIGHT = 3;
@@ -40,7 +40,9 @@ export function readFrames(video, { onSighting, onReady, onFault }) {
     if (stopped) return;
     video.requestVideoFrameCallback(readFrame);
     // The first callback can come before the video has a frame to give.
-    const frame = waiting.length < MOST_IN_FLIGHT && (await attempt(() => new VideoFrame(video)));
+    const frame =
+      waiting.length < MOST_IN_FLIGHT &&
+      (await bestEffort('cameraCheck', () => new VideoFrame(video)));
     if (!frame) return;
     const listeners = awaitingFrame;
     awaitingFrame = [];

@@ -4,7 +4,7 @@ import { memo, useImperativeHandle, useMemo, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { cameraTypesFor } from '../../scanning/normalise';
-import { attempt } from '../../utils/async';
+import { bestEffort } from '../../utils/bestEffort';
 
 // Small enough to be quick, and the same shape as the frames that are analysed.
 const PICTURE_SIZE = Platform.select({ ios: '1920x1080', android: '1600x1200' });
@@ -40,7 +40,7 @@ function Viewfinder({ ref, formats, torch, onSighting, onReady, onFault }) {
     onReady();
     // iOS says "ready" even with no camera at all.
     if (Platform.OS !== 'ios') return;
-    const lenses = await attempt(() => camera.current.getAvailableLensesAsync());
+    const lenses = await bestEffort('cameraCheck', () => camera.current.getAvailableLensesAsync());
     if (lenses?.length === 0) onFault();
   }
 

@@ -1,5 +1,5 @@
 // expo-camera never stops a stream that opens after its view has gone, which leaves the webcam on.
-import { attempt } from '../../utils/async';
+import { bestEffort } from '../../utils/bestEffort';
 
 /** Watches the next stream to be asked for. Returns how to stop it, whenever it opens. */
 export function watchNextStream() {
@@ -12,5 +12,7 @@ export function watchNextStream() {
     return opening;
   };
   return () =>
-    void attempt(async () => (await opening).getTracks().forEach((track) => track.stop()));
+    void bestEffort('release', async () =>
+      (await opening).getTracks().forEach((track) => track.stop()),
+    );
 }

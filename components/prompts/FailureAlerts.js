@@ -1,11 +1,13 @@
 // Tells the user of a failed scan or setting, on whichever screen they are by then.
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { useCore, useScannerState } from '../../contexts/CoreContext';
 import { usePrompts } from '../../contexts/PromptContext';
 import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
 import { t } from '../../locales';
 import { causeOf, isStorageFull } from '../../services/failures';
+import { failedExtras } from '../../utils/bestEffort';
 import AppText from '../ui/AppText';
 
 // Reads live state, since more saves can fail while the dialog is up.
@@ -46,6 +48,13 @@ export default function FailureAlerts() {
     notify(t(`errors.${problem}`));
     settings.setState({ problem: null });
   }, [problem, notify, settings]);
+
+  const untold = useStore(failedExtras, (state) => state.untold);
+  useEffect(() => {
+    if (untold.length === 0) return;
+    notify(untold.map((label) => t(`extras.${label}`)).join(' '));
+    failedExtras.setState({ untold: [] });
+  }, [untold, notify]);
 
   return null;
 }

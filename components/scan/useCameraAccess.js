@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react';
 
 import { TIMEOUTS } from '../../constants/durations';
 import { askCameraAccess, readCameraAccess } from '../../services/cameraAccess';
-import { attempt, withTimeout } from '../../utils/async';
+import { withTimeout } from '../../utils/async';
+import { bestEffort } from '../../utils/bestEffort';
 
 function stateOf(answer) {
   if (answer?.granted) return 'granted';
@@ -17,15 +18,17 @@ export function useCameraAccess(showing) {
 
   useEffect(() => {
     if (!showing) return;
-    attempt(() => withTimeout(readCameraAccess, TIMEOUTS.cameraStart)).then((answer) => {
-      const read = stateOf(answer);
-      // Some browsers go on saying "ask" after access was given.
-      setAccess((known) => (read === 'unasked' ? (known ?? read) : read));
-    });
+    bestEffort('permission', () => withTimeout(readCameraAccess, TIMEOUTS.cameraStart)).then(
+      (answer) => {
+        const read = stateOf(answer);
+        // Some browsers go on saying "ask" after access was given.
+        setAccess((known) => (read === 'unasked' ? (known ?? read) : read));
+      },
+    );
   }, [showing]);
 
   async function ask() {
-    const answer = await attempt(askCameraAccess);
+    const answer = await bestEffort('permission', askCameraAccess);
     setAccess(answer ? stateOf(answer) : 'refused');
   }
 

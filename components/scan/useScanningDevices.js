@@ -8,7 +8,7 @@ import { useChangedWithin } from '../../hooks/useChangedWithin';
 import { position } from '../../services/position';
 import { keepScreenAwake } from '../../services/screenAwake';
 import { prepareTones } from '../../services/tones';
-import { attempt } from '../../utils/async';
+import { bestEffort } from '../../utils/bestEffort';
 
 export function useScanningDevices() {
   const lastScanId = useScannerState((state) => state.lastScanId);
@@ -28,6 +28,6 @@ export function useScanningDevices() {
 
   const sound = useSetting('sound');
   useEffect(() => {
-    if (sound) attempt(prepareTones);
+    if (sound) bestEffort('sound', prepareTones);
   }, [sound]);
 }

@@ -6,7 +6,7 @@ import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { t } from '../../locales';
 import { position } from '../../services/position';
-import { attempt } from '../../utils/async';
+import { bestEffort } from '../../utils/bestEffort';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 
@@ -21,13 +21,13 @@ export default function ScanningCard() {
   const showing = useIsScreenActive();
   useEffect(() => {
     if (!showing || !getState().locationTagging) return;
-    attempt(position.isAllowed).then((allowed) => setDenied(allowed === false));
+    bestEffort('permission', position.isAllowed).then((allowed) => setDenied(allowed === false));
   }, [showing, getState]);
 
   // The switch stays on after a denial, so that allowing access later is enough.
   async function setTagging(on) {
     change({ locationTagging: on, locationBannerShown: false });
-    if (on) setDenied(!(await attempt(position.ask)));
+    if (on) setDenied(!(await bestEffort('permission', position.ask)));
   }
 
   return (

@@ -2,6 +2,7 @@
 import common from './common';
 import create from './create';
 import errors from './errors';
+import extras from './extras';
 import history from './history';
 import scan from './scan';
 import settings from './settings';
@@ -10,6 +11,7 @@ export default {
   ...common,
   ...create,
   ...errors,
+  ...extras,
   ...history,
   ...scan,
   ...settings,

@@ -1,9 +1,13 @@
 // Makes a stand-in device fail or hang on demand.
+import { failedExtras } from '../../utils/bestEffort';
 
 /** By device name: 'fail' or 'hang'. */
 export const faults = {};
 
-export const clearFaults = () => Object.keys(faults).forEach((name) => delete faults[name]);
+export function clearFaults() {
+  Object.keys(faults).forEach((name) => delete faults[name]);
+  failedExtras.setState(failedExtras.getInitialState());
+}
 
 /** For a synchronous native call, which can throw and cannot hang. */
 export function mayFail(device) {
