@@ -1,6 +1,6 @@
 import { LAUNCH_OPTIONS, PHONE } from './tests/browser/support/chromium';
 
-const PORT = 8419;
+const PORT = Number(process.env.TEST_PORT ?? 8419);
 
 export default {
   testDir: 'tests/browser',
@@ -9,8 +9,6 @@ export default {
   timeout: 90 * 1000,
   expect: { timeout: 10 * 1000 },
   forbidOnly: true,
-  // A stalled machine can miss a code that is shown by the clock. A retry is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     ...PHONE,
