@@ -1,4 +1,5 @@
 // Every user-facing text, in English.
+import camera from './camera';
 import common from './common';
 import create from './create';
 import errors from './errors';
@@ -8,6 +9,7 @@ import scan from './scan';
 import settings from './settings';
 
 export default {
+  ...camera,
   ...common,
   ...create,
   ...errors,
