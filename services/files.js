@@ -1,16 +1,17 @@
-// Private files. Paths are relative to the documents folder; images travel as base64.
-import { Directory, File, Paths } from 'expo-file-system';
+// Private files. Paths are relative to the documents folder; images travel as base64 or as bytes.
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { sleep } from '../utils/async';
 
 const EXPORTS = 'exports';
+export const PICKED_FOLDER = 'picked';
 // The camera and the manipulator write to these, and never clean up.
-const TEMPORARY_FOLDERS = [EXPORTS, 'Camera', 'ImageManipulator'];
+const TEMPORARY_FOLDERS = [EXPORTS, PICKED_FOLDER, 'Camera', 'ImageManipulator'];
 // These calls block JavaScript, so long runs of them give way to scans.
 const REMOVALS_PER_TURN = 50;
 const NEARLY_FULL_BYTES = 1024 * 1024;
 
-function removeIfThere(entry) {
+export function removeIfThere(entry) {
   if (entry.exists) entry.delete();
 }
 
@@ -20,9 +21,33 @@ function createFile(...parts) {
   return file;
 }
 
+function withHandle(file, mode, work) {
+  const handle = file.open(mode);
+  try {
+    return work(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+/** Gives fewer bytes at the end of the file. */
+export const readPart = async (file, offset, length) =>
+  withHandle(file, FileMode.ReadOnly, (handle) => {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  });
+
 export const files = {
   write: async (path, base64) =>
     createFile(Paths.document, path).write(base64, { encoding: 'base64' }),
+
+  writeBytes: async (path, bytes) => createFile(Paths.document, path).write(bytes),
+
+  /** Null if the file is gone. */
+  async readBytes(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.bytes() : null;
+  },
 
   /** Null if the file is gone. */
   async uriOf(path) {
@@ -57,15 +82,14 @@ export const files = {
       remove: async () => removeIfThere(file),
 
       // On iOS, write() with `append` uses a call that raises a native exception on a full disk.
-      async append(text) {
-        const handle = file.open();
-        try {
-          handle.offset = handle.size;
-          handle.writeBytes(new TextEncoder().encode(text));
-        } finally {
-          handle.close();
-        }
-      },
+      append: async (content) =>
+        withHandle(file, FileMode.Append, (handle) =>
+          handle.writeBytes(
+            typeof content === 'string' ? new TextEncoder().encode(content) : content,
+          ),
+        ),
+
+      read: (offset, length) => readPart(file, offset, length),
     };
   },
 
@@ -74,6 +98,8 @@ export const files = {
 
   clearTemporary: async () =>
     TEMPORARY_FOLDERS.forEach((folder) => removeIfThere(new Directory(Paths.cache, folder))),
+
+  freeBytes: async () => Paths.availableDiskSpace,
 
   isNearlyFull: () => Paths.availableDiskSpace < NEARLY_FULL_BYTES,
 };

@@ -3,6 +3,7 @@ import camera from './camera';
 import common from './common';
 import create from './create';
 import errors from './errors';
+import exchange from './exchange';
 import extras from './extras';
 import history from './history';
 import scan from './scan';
@@ -13,6 +14,7 @@ export default {
   ...common,
   ...create,
   ...errors,
+  ...exchange,
   ...extras,
   ...history,
   ...scan,

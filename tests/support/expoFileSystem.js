@@ -12,8 +12,10 @@ export const disk = {
   /** A new, empty device. */
   format() {
     disk.erase();
+    Paths.availableDiskSpace = 2 ** 32;
+    Object.assign(picker, { file: null, folder: null });
     disk.root = fs.mkdtempSync(path.join(os.tmpdir(), 'scanner-'));
-    for (const folder of ['documents/SQLite', 'cache'])
+    for (const folder of ['documents/SQLite', 'cache', 'tmp', 'outside'])
       fs.mkdirSync(disk.path(folder), { recursive: true });
   },
 
@@ -38,9 +40,33 @@ export const disk = {
   read: (uri) => fs.readFileSync(fileURLToPath(uri)),
 };
 
+/** What the user chooses in the system's pickers. With nothing chosen, they cancel. */
+export const picker = {
+  file: null,
+  folder: null,
+
+  /** iOS hands over a copy in its tmp folder; Android, a content:// address with no name in it. */
+  chooseFile(name, content, platform = 'ios') {
+    const place = disk.path(platform === 'ios' ? 'tmp' : 'outside', name);
+    fs.writeFileSync(place, content);
+    picker.file = new File(pathToFileURL(place));
+    if (platform === 'android')
+      Object.assign(picker.file, { uri: 'content://downloads/document/msf%3A41', name: 'msf:41' });
+  },
+
+  /** The folder is `outside` on the disk. */
+  chooseFolder: () => (picker.folder = new Directory(pathToFileURL(disk.path('outside')))),
+};
+
+export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r', Append: 'wa' };
+
 class Entry {
   constructor(base, ...parts) {
-    this.path = path.join(base.path ?? fileURLToPath(base), ...parts);
+    this.moveTo(path.join(base.path ?? fileURLToPath(base), ...parts));
+  }
+
+  moveTo(place) {
+    this.path = place;
     this.uri = pathToFileURL(this.path).href;
     this.name = path.basename(this.path);
   }
@@ -67,11 +93,50 @@ export class File extends Entry {
     fs.writeFileSync(this.path, content, { encoding });
   }
 
-  open() {
-    const descriptor = fs.openSync(this.path, 'r+');
+  // The library reports every error as cancelled.
+  static async pickFileAsync() {
+    const result = picker.file;
+    picker.file = null;
+    return { result, canceled: !result };
+  }
+
+  get size() {
+    return this.exists ? fs.statSync(this.path).size : null;
+  }
+
+  async bytes() {
+    mayFail('files');
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
+
+  /** Into a folder, under the file's real name. */
+  async copy(folder) {
+    mayFail('files');
+    const target = path.join(folder.path, path.basename(this.path));
+    fs.copyFileSync(this.path, target, fs.constants.COPYFILE_EXCL);
+  }
+
+  async move(target) {
+    mayFail('files');
+    const place = target instanceof Directory ? path.join(target.path, this.name) : target.path;
+    if (fs.existsSync(place)) throw new Error('Destination already exists');
+    fs.renameSync(this.path, place);
+    this.moveTo(place);
+  }
+
+  open(mode = FileMode.ReadWrite) {
+    if (this.uri.startsWith('content:')) throw new Error('Bad file descriptor');
+    const descriptor = fs.openSync(this.path, mode === FileMode.ReadOnly ? 'r' : 'r+');
+    const { size } = fs.fstatSync(descriptor);
     return {
-      offset: 0,
-      size: fs.fstatSync(descriptor).size,
+      offset: mode === FileMode.Append ? size : 0,
+      size,
+      readBytes(length) {
+        mayFail('files');
+        const bytes = new Uint8Array(Math.max(0, Math.min(length, size - this.offset)));
+        this.offset += fs.readSync(descriptor, bytes, 0, bytes.length, this.offset);
+        return bytes;
+      },
       writeBytes(bytes) {
         mayFail('files');
         this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
@@ -82,9 +147,23 @@ export class File extends Entry {
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (picker.folder) return picker.folder;
+    throw Object.assign(new Error('The file picker was cancelled by the user'), {
+      code: 'ERR_PICKER_CANCELLED',
+    });
+  }
+
+  create({ intermediates } = {}) {
+    mayFail('files');
+    fs.mkdirSync(this.path, { recursive: intermediates });
+  }
+
   list() {
     mayFail('files');
-    return fs.readdirSync(this.path).map((name) => new Entry(this, name));
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((entry) => new (entry.isDirectory() ? Directory : File)(this, entry.name));
   }
 }
 
