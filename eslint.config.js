@@ -28,6 +28,28 @@ const NETWORK_IMPORTS = {
   message: OFFLINE,
 };
 
+// These work in Node and in the browser, so no test would notice them.
+const NOT_ON_PHONES = "Hermes, the phones' JavaScript engine, does not have this.";
+const MISSING_GLOBALS = [
+  'Buffer',
+  'Worker',
+  'Blob',
+  'CompressionStream',
+  'DecompressionStream',
+  'WebAssembly',
+];
+const MISSING_SYNTAX = [
+  'MemberExpression[property.name="toSorted"]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name="Array"][property.name="fromAsync"]',
+  'MemberExpression[object.name="Intl"][property.name="Segmenter"]',
+  `MemberExpression[object.name=/^(globalThis|global|window)$/][property.name=/^(${MISSING_GLOBALS.join('|')})$/]`,
+  // Expo's TextDecoder reads UTF-8 only.
+  'NewExpression[callee.name="TextDecoder"][arguments.length>0]:not([arguments.0.value=/^utf-?8$/i])',
+];
+
+const restricted = (names, message) => names.map((name) => ({ name, message }));
+
 /** Limits the imports of a folder, as docs/architecture.md lays them out. */
 const layer = (files, ...patterns) => ({
   files,
@@ -71,15 +93,26 @@ module.exports = defineConfig([
     rules: {
       // Scanned text is never logged.
       'no-console': 'error',
-      'no-restricted-globals': [
-        'error',
-        ...NETWORK_GLOBALS.map((name) => ({ name, message: OFFLINE })),
-      ],
+      'no-restricted-globals': ['error', ...restricted(NETWORK_GLOBALS, OFFLINE)],
       'no-restricted-properties': [
         'error',
         ...NETWORK_METHODS.map((property) => ({ property, message: OFFLINE })),
       ],
       'no-restricted-imports': ['error', { patterns: [NETWORK_IMPORTS] }],
+    },
+  },
+  {
+    ignores: [...TOOLING, '**/*.web.js'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...restricted(NETWORK_GLOBALS, OFFLINE),
+        ...restricted(MISSING_GLOBALS, NOT_ON_PHONES),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...MISSING_SYNTAX.map((selector) => ({ selector, message: NOT_ON_PHONES })),
+      ],
     },
   },
   layer(['app/**'], notFrom('hooks', 'core', ...PARTS, 'services')),
