@@ -32,6 +32,8 @@ module.exports = {
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // A build for iOS 27 asserts at launch unless it has scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-navigation-bar', { enforceContrast: false }],
     [
       'expo-splash-screen',
