@@ -1,10 +1,8 @@
-// Loads the settings, and gives components one setting at a time.
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useEffect, useState } from 'react';
+// Gives components one setting at a time.
 import { useStore } from 'zustand';
 
 import { requiredContext } from './requiredContext';
-import { loadSettings } from './settingsStore';
+import { runtime } from './runtime';
 
 const [Context, useSettingsStore] = requiredContext('settings');
 export { useSettingsStore };
@@ -12,9 +10,6 @@ export { useSettingsStore };
 export const useSetting = (name) => useStore(useSettingsStore(), (settings) => settings[name]);
 
 export function SettingsProvider({ children }) {
-  const [settings, setSettings] = useState(null);
-  useEffect(() => {
-    loadSettings(AsyncStorage).then(setSettings);
-  }, []);
+  const settings = useStore(runtime, (state) => state.settings);
   return settings && <Context value={settings}>{children}</Context>;
 }

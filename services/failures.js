@@ -1,11 +1,16 @@
-// Puts a failure into words for the user.
+// Puts a failure into words for the user. No library's text is shown: it could hold a scan.
 import { t } from '../locales';
 import { files } from './files';
+import { UserError } from '../utils/errors';
+import { storageCauseOf } from '../utils/storageErrors';
 
-// SQLite's code is lost on the way to JavaScript, and a full disk can also show as an I/O error.
-export const isStorageFull = (error) =>
-  /disk is full|no space left|ENOSPC/i.test(error?.message) || files.isNearlyFull();
+/** A key under `errors.causes`. */
+export function causeOf(error) {
+  const cause = storageCauseOf(error) ?? 'unknown';
+  // A full disk can also show as an I/O error, or in the system's own language.
+  const vague = cause === 'device' || cause === 'unknown';
+  return vague && files.isNearlyFull() ? 'full' : cause;
+}
 
-export const causeOf = (error) => error?.message ?? String(error);
-
-export const explain = (error) => (isStorageFull(error) ? t('errors.storageFull') : causeOf(error));
+export const explain = (error) =>
+  error instanceof UserError ? error.message : t(`errors.causes.${causeOf(error)}`);

@@ -3,10 +3,8 @@ import { reloadAppAsync } from 'expo';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
-export const openConnection = () => openDatabaseAsync('history.db');
+// A shared connection would be closed by Android as soon as any one of its wrappers is collected.
+export const openConnection = () => openDatabaseAsync('history.db', { useNewConnection: true });
 
 /** The browser's SQLite worker cannot open anything after a failed start, until the page reloads. */
 export const retryOpening = (openAgain) => (Platform.OS === 'web' ? reloadAppAsync() : openAgain());
-
-/** A browser lets only one tab hold the file. */
-export const isOpenElsewhere = (error) => /NoModificationAllowedError/.test(error?.message);

@@ -6,22 +6,25 @@ import { useCore, useScannerState } from '../../contexts/CoreContext';
 import { usePrompts } from '../../contexts/PromptContext';
 import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
 import { t } from '../../locales';
-import { causeOf, isStorageFull } from '../../services/failures';
+import { causeOf, explain } from '../../services/failures';
 import { failedExtras } from '../../utils/bestEffort';
+import RescueButton from '../storage/RescueButton';
 import AppText from '../ui/AppText';
 
+function titleOf(error) {
+  const cause = causeOf(error);
+  return t(`saveFailure.${cause === 'full' || cause === 'damaged' ? cause : 'other'}`);
+}
+
 // Reads live state, since more saves can fail while the dialog is up.
-function SaveFailure() {
-  const failure = useScannerState((state) => state.failure);
-  if (!failure) return null;
-  const detail = [
-    failure.unsaved > 1 && t('scan.unsaved', { count: failure.unsaved }),
-    !isStorageFull(failure.error) && t('scan.cause', { cause: causeOf(failure.error) }),
-  ].filter(Boolean);
+function SaveFailure({ error }) {
+  const count = useScannerState((state) => state.failure?.unsaved);
   return (
     <>
-      {detail.length > 0 && <AppText tone="danger">{detail.join(' ')}</AppText>}
-      <AppText tone="muted">{t('scan.paused')}</AppText>
+      {count > 1 && <AppText tone="danger">{t('saveFailure.unsaved', { count })}</AppText>}
+      <AppText>{causeOf(error) === 'full' ? t('saveFailure.freeSpace') : explain(error)}</AppText>
+      <AppText tone="muted">{t('saveFailure.paused')}</AppText>
+      <RescueButton error={error} />
     </>
   );
 }
@@ -35,9 +38,10 @@ export default function FailureAlerts() {
 
   useEffect(() => {
     if (!saveFailed) return;
+    const { error } = scanner.state.getState().failure;
     show({
-      title: t('scan.storageFull'),
-      content: <SaveFailure />,
+      title: titleOf(error),
+      content: <SaveFailure error={error} />,
       dismissLabel: t('common.dismiss'),
       lasting: true,
     }).then(scanner.dismissFailure);

@@ -11,18 +11,18 @@ import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 
 import { MAX_PAGE_WIDTH } from '../../constants/metrics';
 import { CoreProvider } from '../../contexts/CoreContext';
 import { PaletteProvider, usePalette } from '../../contexts/PaletteContext';
 import { PromptProvider } from '../../contexts/PromptContext';
+import { runtime, startRuntime } from '../../contexts/runtime';
 import { SettingsProvider } from '../../contexts/SettingsContext';
-import { t } from '../../locales';
 import QrRenderer from '../create/QrRenderer';
 import FailureAlerts from '../prompts/FailureAlerts';
 import PromptLayer from '../prompts/PromptLayer';
-import Button from '../ui/Button';
-import EmptyState from '../ui/EmptyState';
+import StartupStatus from '../storage/StartupStatus';
 
 preventAutoHideAsync();
 
@@ -37,17 +37,17 @@ function Background({ children }) {
   );
 }
 
-const renderFailure = (cause, retry) => (
-  <Background>
-    <EmptyState
-      icon="alert-circle-outline"
-      title={t('startup.failed')}
-      hint={t('startup.untouched', { cause })}
-    >
-      <Button label={t('common.retry')} look="filled" onPress={retry} />
-    </EmptyState>
-  </Background>
-);
+// The splash screen stays up until there is something to say.
+function Starting() {
+  const hasNews = useStore(runtime, ({ error, progress }) => Boolean(error || progress));
+  return (
+    hasNews && (
+      <Background>
+        <StartupStatus />
+      </Background>
+    )
+  );
+}
 
 export default function AppProviders({ children }) {
   const [fontsLoaded, fontError] = useFonts({
@@ -57,13 +57,16 @@ export default function AppProviders({ children }) {
     Inter700,
     ...Ionicons.font,
   });
+  useEffect(() => {
+    startRuntime();
+  }, []);
   if (!fontsLoaded && !fontError) return null;
 
   return (
     <GestureHandlerRootView style={styles.fill}>
       <SettingsProvider>
         <PaletteProvider>
-          <CoreProvider renderFailure={renderFailure}>
+          <CoreProvider fallback={<Starting />}>
             <PromptProvider>
               <QrRenderer>
                 <Background>

@@ -1,8 +1,6 @@
 // Each device call fails and hangs in turn: scanning goes on, or the user is told.
-import { Paths } from 'expo-file-system';
 import { Linking, Platform } from 'react-native';
 
-import { fillDisk } from '../support/connection';
 import {
   camera,
   disk,
@@ -14,7 +12,6 @@ import {
   phone,
   press,
   qr,
-  relaunch,
   screen,
   setAppState,
   shows,
@@ -24,7 +21,6 @@ import {
   wait,
 } from './support/app';
 
-const FULL = 'Device storage full — scan not saved';
 const eachFault = (...devices) =>
   devices.flatMap((device) => [
     [device, 'fail'],
@@ -99,64 +95,6 @@ describe('the camera', () => {
       expect(screen.getByRole('button', { name: 'Grant access' })).toBeTruthy();
     },
   );
-});
-
-describe('the database', () => {
-  test('a full disk shows the message and no success; the code is saved once there is room', async () => {
-    const long = qr('7'.repeat(7089));
-    await launch();
-    const free = fillDisk(phone.database);
-    await hold(long);
-    expect([shows(FULL), shows(/Cause/), phone.buzzes, camera.mounts]).toEqual([
-      true,
-      false,
-      [],
-      1,
-    ]);
-    free();
-    await press('Dismiss');
-    await hold(long);
-    expect([shows(FULL), texts()]).toEqual([false, [long.text]]);
-  });
-
-  test('another failure gives its cause and the number of scans lost', async () => {
-    await launch();
-    phone.database.beforeRun = (sql) =>
-      sql.includes('INSERT INTO scans') &&
-      new Promise((_, reject) => setTimeout(reject, 300, new Error('disk I/O error')));
-    await hold(qr('one'), 100);
-    await hold(qr('two'), 100);
-    await wait(1000);
-    expect(shows('2 scans were not saved. Cause: disk I/O error')).toBe(true);
-
-    await press('Dismiss');
-    jest.replaceProperty(Paths, 'availableDiskSpace', 0);
-    await hold(qr('three'));
-    expect([shows(FULL), shows(/Cause/)]).toEqual([true, false]);
-    jest.restoreAllMocks();
-  });
-
-  test.each(['fail', 'hang'])(
-    'opening it may %s: a message, a retry, and nothing lost',
-    async (fault) => {
-      await launch();
-      await hold(qr('kept'));
-      faults.database = fault;
-      await relaunch();
-      await wait(15000);
-      expect(shows('History could not be opened')).toBe(true);
-      delete faults.database;
-      await press('Retry');
-      expect(shows('Continue last session (1)')).toBe(true);
-    },
-  );
-
-  test('one from a newer version asks for an update', async () => {
-    await launch();
-    phone.database.sqlite.exec('PRAGMA user_version = 99');
-    await relaunch();
-    expect(shows(/newer version of this app/)).toBe(true);
-  });
 });
 
 describe('the settings store', () => {

@@ -7,6 +7,7 @@ import { Svg } from 'react-native-svg';
 
 import { camera, eventFor } from './camera';
 import { phone } from './devices';
+import { runtime } from '../../../contexts/runtime';
 import { disk } from '../../support/expoFileSystem';
 import { clearFaults, faults, faulty, mayFail } from '../../support/faults';
 
@@ -36,12 +37,15 @@ beforeEach(() => {
   });
 });
 
-afterEach(() => closeDatabase());
+afterEach(() => endRuntime());
 afterAll(() => disk.erase());
 
-async function closeDatabase() {
+/** A kill: nothing in memory survives. */
+async function endRuntime() {
   jest.clearAllTimers();
-  if (phone.database?.sqlite.isOpen) await phone.database.closeAsync();
+  appStateListeners.clear();
+  act(() => runtime.setState(runtime.getInitialState(), true));
+  for (const database of phone.connections()) await database.closeAsync();
 }
 
 export async function wait(milliseconds = 50) {
@@ -64,8 +68,15 @@ export async function launch({ settings = {}, url = '/' } = {}) {
 
 export async function relaunch(options) {
   screen.unmount();
-  await closeDatabase();
+  await endRuntime();
   await launch(options);
+}
+
+/** What Android does after a change of font size or language: JavaScript itself lives on. */
+export async function remountRoot(options) {
+  screen.unmount();
+  await launch(options);
+  await phone.collectGarbage();
 }
 
 export const qr = (text) => ({ format: 'qr', text });

@@ -6,9 +6,18 @@ import { faulty, mayFail } from '../../support/faults';
 import { NativeDatabase, NativeStatement } from '../../support/nativeSqlite';
 
 export const phone = {
+  connections: () => phone.opened.filter((database) => database.sqlite.isOpen),
+
+  /** Collecting one wrapper closes the database under the others. */
+  async collectGarbage() {
+    for (const database of phone.connections())
+      if (database.wrappers > 1) await database.closeAsync();
+  },
+
   reset: () =>
     Object.assign(phone, {
       database: null,
+      opened: [],
       storage: new Map(),
       buzzes: [],
       tones: [],
@@ -25,18 +34,31 @@ export const phone = {
 
 const withDefault = (exported) => ({ __esModule: true, default: exported });
 
+/** Like Android's module: a second open hands out the same object, unless told otherwise. */
+class PhoneDatabase extends NativeDatabase {
+  wrappers = 1;
+
+  constructor(path, { useNewConnection }) {
+    super(path);
+    const shared = !useNewConnection && phone.connections().find((open) => open.path === path);
+    if (shared) return Object.assign(shared, { wrappers: shared.wrappers + 1 });
+  }
+
+  async initAsync() {
+    if (this.sqlite) return;
+    await super.initAsync();
+    phone.opened.push(this);
+    phone.database = this;
+  }
+}
+
 export const sqlite = withDefault({
   get defaultDatabaseDirectory() {
     return disk.root && disk.path('documents/SQLite');
   },
   ensureDatabasePathExistsAsync: faulty('database'),
   NativeStatement,
-  NativeDatabase: class extends NativeDatabase {
-    async initAsync() {
-      await super.initAsync();
-      phone.database = this;
-    }
-  },
+  NativeDatabase: PhoneDatabase,
 });
 
 export const asyncStorage = withDefault({
