@@ -1,9 +1,9 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const common = {
-  // p-timeout ships only as an ES module.
+  // These ship only as ES modules.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(p-timeout|'),
+    pattern.replace('(?!(', '(?!(p-timeout|@exodus/bytes|saxen|'),
   ),
   moduleNameMapper: { '^expo-file-system$': '<rootDir>/tests/support/expoFileSystem.js' },
 };

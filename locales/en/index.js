@@ -6,6 +6,7 @@ import errors from './errors';
 import exchange from './exchange';
 import extras from './extras';
 import history from './history';
+import lists from './lists';
 import scan from './scan';
 import settings from './settings';
 
@@ -17,6 +18,7 @@ export default {
   ...exchange,
   ...extras,
   ...history,
+  ...lists,
   ...scan,
   ...settings,
 };
