@@ -21,8 +21,10 @@ export const TIMEOUTS = {
   shareSheet: 1500,
 };
 
+export const TOAST = { fresh: 5 * SECOND, warningHold: 2 * SECOND, addOneHold: SECOND };
+
 export const DISPLAY = {
-  toast: 5 * SECOND,
+  doubleTap: 350,
   toastEntrance: 200,
   duplicateFlash: 1200,
   notice: 3500,

@@ -6,6 +6,7 @@ export const EXTRAS = {
   photo: 3,
   position: 3,
   positionWatch: 1,
+  placeWrite: 3,
   vibration: 3,
   sound: 3,
   keepAwake: 3,

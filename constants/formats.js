@@ -17,3 +17,6 @@ export const FORMATS = {
 };
 
 export const FORMAT_NAMES = Object.keys(FORMATS);
+
+/** The format of a code that was typed. */
+export const TYPED = 'typed';

@@ -10,6 +10,8 @@ export const MAX_LENGTH = {
   sharedText: 100000,
 };
 
+export const MAX_QUANTITY = 99999;
+
 export const MAX_WINDOW_SEC = 3600;
 export const WINDOW_PRESETS_SEC = [0, 3, 60, 3600];
 

@@ -10,8 +10,8 @@ import { startScanner } from '../scanning/scanner';
  * `files`, `position`, `signal(outcome, settings)` and `makeThumbnail(still, bounds)`.
  * `clock` gives `wall()` and `monotonic()`; `settings` gives `getState()` and `change(values)`.
  */
-export async function createCore({ connection, settings, devices, clock, newId }) {
-  const store = await openStore(connection, newId);
+export async function createCore({ connection, settings, devices, clock, newId, onProgress }) {
+  const store = await openStore(connection, newId, onProgress);
   const parts = { store, settings, devices, files: devices.files, clock, newId };
   const history = createHistory(parts);
   return {

@@ -1,105 +1,101 @@
-// Reading and deleting many scans. A scope is `{ seqs }`, `{ sessionId }`, or `{}` for all history.
+// Reading many scans, in short turns of the queue.
+// A scope is `{ seqs }`, `{ sessionIds }`, `{ listId }`, or `{}` for all history.
+import { entryColumn } from './matching';
 
-const CHUNK = 1000;
-const LISTED = 'seq IN (SELECT value FROM json_each($seqs))';
-const IN_SESSION = 'sessionId = $sessionId';
+const CHUNK = 500;
+// How many scans one turn may look at, to find those of several sessions.
+const EXAMINED = 2000;
 
-export function createBatchStore({ enqueue, write }) {
-  const select = (columns, where, values) =>
-    enqueue((db) =>
-      db.all(
-        `SELECT seq, ${columns.join(', ')} FROM scans WHERE ${where} ORDER BY seq LIMIT ${CHUNK}`,
-        values,
-      ),
-    );
+const JOINED_COLUMNS = {
+  name: entryColumn('name'),
+  entryId: entryColumn('id'),
+  sessionName: '(SELECT name FROM sessions WHERE id = sessionId)',
+};
+
+/** SQL that picks a scope's rows of `sessions`, given the values of `scopeValues`. */
+export function sessionsOf({ sessionIds, listId }) {
+  if (sessionIds) return 'id IN (SELECT value FROM json_each($sessionIds)) AND NOT deleting';
+  return listId ? 'listId = $listId AND NOT deleting' : 'NOT deleting';
+}
+
+export const scopeValues = ({ sessionIds, listId }) => ({
+  sessionIds: JSON.stringify(sessionIds ?? []),
+  listId,
+});
+
+export function createBatchStore({ enqueue }) {
+  function select(columns, where, values) {
+    const list = columns.map((name) => `${JOINED_COLUMNS[name] ?? name} AS ${name}`).join(', ');
+    const sql = `SELECT seq, ${list} FROM scans WHERE ${where} ORDER BY seq LIMIT ${CHUNK}`;
+    return enqueue((db) => db.all(sql, values));
+  }
 
   async function readListed(seqs, columns, onChunk) {
-    const sorted = [...seqs].sort((a, b) => a - b);
+    const sorted = Float64Array.from(seqs).sort();
     for (let done = 0; done < sorted.length;) {
-      const chunk = sorted.slice(done, done + CHUNK);
-      const rows = await select(columns, LISTED, { seqs: JSON.stringify(chunk) });
+      const chunk = Array.from(sorted.subarray(done, done + CHUNK));
+      const rows = await select(columns, 'seq IN (SELECT value FROM json_each($seqs))', {
+        seqs: JSON.stringify(chunk),
+      });
       done += chunk.length;
       if (rows.length > 0) await onChunk(rows, { done, total: sorted.length });
     }
   }
 
-  // Stops at the scans that there were at the start, so that it ends while scanning goes on.
-  async function readRange(scope, columns, onChunk) {
-    const { total, upTo } = await enqueue((db) =>
+  const extentOf = (scope) =>
+    enqueue((db) =>
       db.first(
-        `SELECT sum(count) AS total, max(lastSeq) AS upTo FROM sessions ${scope.sessionId ? 'WHERE id = $sessionId' : ''}`,
-        scope,
+        `SELECT count(*) AS sessions, min(id) AS sessionId, sum(count) AS total, max(lastSeq) AS last,
+          ${
+            scope.sessionIds || scope.listId
+              ? 'min((SELECT min(seq) FROM scans WHERE sessionId = sessions.id))'
+              : '(SELECT min(seq) FROM scans)'
+          } AS first
+        FROM sessions WHERE ${sessionsOf(scope)}`,
+        scopeValues(scope),
       ),
     );
-    const where = `seq > $after AND seq <= $upTo ${scope.sessionId ? `AND ${IN_SESSION}` : ''}`;
-    for (let after = 0, done = 0; ;) {
-      const rows = await select(columns, where, { ...scope, after, upTo });
-      if (rows.length === 0) return;
-      after = rows.at(-1).seq;
+
+  async function endOfStretch(after) {
+    const sql = `SELECT seq FROM scans WHERE seq > $after ORDER BY seq LIMIT 1 OFFSET ${EXAMINED}`;
+    return (await enqueue((db) => db.first(sql, { after })))?.seq ?? Infinity;
+  }
+
+  // Stops at the scans that there were at the start, so that it ends while scanning goes on.
+  async function readSessions(scope, columns, onChunk) {
+    const { sessions, sessionId, total, first, last } = await extentOf(scope);
+    const values = { ...scopeValues(scope), sessionId };
+    const several = sessions > 1 && (scope.sessionIds || scope.listId);
+    // The + keeps SQLite off the sessions' index, from which it would have to sort every scan.
+    const inScope = several
+      ? `+sessionId IN (SELECT id FROM sessions WHERE ${sessionsOf(scope)})`
+      : sessions > 1 || 'sessionId = $sessionId';
+
+    for (let after = first - 1, done = 0; sessions > 0 && after < last;) {
+      const upTo = several ? Math.min(last, await endOfStretch(after)) : last;
+      const where = `seq > $after AND seq <= $upTo AND ${inScope}`;
+      const rows = await select(columns, where, { ...values, after, upTo });
+      after = rows.length === CHUNK ? rows.at(-1).seq : upTo;
       done += rows.length;
-      await onChunk(rows, { done, total });
+      if (rows.length > 0) await onChunk(rows, { done, total });
     }
   }
 
   return {
-    /** Calls `onChunk(rows, progress)` in the order of scanning. Saves get between the chunks. */
-    read: (scope, columns, onChunk) =>
-      scope.seqs ? readListed(scope.seqs, columns, onChunk) : readRange(scope, columns, onChunk),
-
     /**
-     * Deletes a selection or a session, and resolves to its thumbnails' paths. It is one commit:
-     * all or nothing, and each index page is written once.
+     * Calls `onChunk(rows, progress)` in the order of scanning. `columns` are those of scans, or
+     * `name`, `entryId` (of the list entry) and `sessionName`.
      */
-    remove: ({ seqs, sessionId }) =>
-      write('sessions', async (db) => {
-        const [where, values] = seqs
-          ? [LISTED, { seqs: JSON.stringify(seqs) }]
-          : [IN_SESSION, { sessionId }];
-        const { paths } = await db.first(
-          `SELECT json_group_array(thumbnailPath) AS paths FROM scans WHERE ${where} AND thumbnailPath IS NOT NULL`,
-          values,
-        );
-        await db.transaction(async () => {
-          // In one sweep, which leaves the trigger nothing to look up for each scan.
-          if (!seqs) await db.run(`DELETE FROM codeCounts WHERE ${IN_SESSION}`, values);
-          await db.run(`DELETE FROM scans WHERE ${where}`, values);
-          // The trigger leaves an open session, which would give its name to the next scans.
-          if (!seqs) await db.run('DELETE FROM sessions WHERE id = $sessionId', values);
-        });
-        return JSON.parse(paths);
-      }),
+    read: (scope, columns, onChunk) =>
+      scope.seqs ? readListed(scope.seqs, columns, onChunk) : readSessions(scope, columns, onChunk),
 
-    /** Empties history, and leaves none of its text in the database's files. */
-    erase: () =>
-      write('sessions', async (db) => {
-        // With no trigger, foreign key or zeroing in the way, SQLite drops whole tables at once
-        // and needs almost no free space for it. VACUUM then removes the pages themselves.
-        const trigger = await db.first("SELECT sql FROM sqlite_schema WHERE name = 'uncountScan'");
-        await db.exec('PRAGMA foreign_keys = OFF; PRAGMA secure_delete = OFF');
-        try {
-          await db.transaction(() =>
-            db.exec(`DROP TRIGGER uncountScan;
-              DELETE FROM codeCounts; DELETE FROM scans; DELETE FROM sessions; ${trigger.sql}`),
-          );
-        } finally {
-          await db.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
-        }
-        await db.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
-      }),
-
-    /** The ids that own no thumbnail. A scan after `settledSeq` may still be getting its own. */
-    withoutThumbnail: (ids, settledSeq) =>
-      enqueue(async (db) => {
-        const rows = await db.all(
-          `SELECT value FROM json_each($ids) WHERE NOT EXISTS (
-            SELECT 1 FROM scans
-            WHERE scans.id = json_each.value AND (thumbnailPath IS NOT NULL OR seq > $settledSeq))`,
-          { ids: JSON.stringify(ids), settledSeq },
-        );
-        return rows.map((row) => row.value);
-      }),
-
-    latestSeq: () =>
-      enqueue(async (db) => (await db.first('SELECT max(seq) AS seq FROM scans')).seq ?? 0),
+    /** A scope's sessions, oldest first. */
+    sessions: (scope) =>
+      enqueue((db) =>
+        db.all(
+          `SELECT * FROM sessions WHERE ${sessionsOf(scope)} ORDER BY startedAt, id`,
+          scopeValues(scope),
+        ),
+      ),
   };
 }

@@ -1,97 +1,46 @@
-// The schema, one entry for each format version. A released entry is never changed: add one.
+// Brings a database to the current format. A released migration is never changed: add one.
+import { insertScans, seqAfter } from './scanRows';
+import { VERSION_1 } from './schema1';
+import { VERSION_2 } from './schema2';
 
-const VERSION_1 = `
-  CREATE TABLE sessions (
-    id TEXT PRIMARY KEY NOT NULL,
-    name TEXT,
-    startedAt INTEGER NOT NULL,
-    endedAt INTEGER,
-    count INTEGER NOT NULL DEFAULT 0,
-    duplicates INTEGER NOT NULL DEFAULT 0,
-    lastSeq INTEGER NOT NULL DEFAULT 0
-  );
-  CREATE UNIQUE INDEX sessionsByLatestScan ON sessions (lastSeq);
-  CREATE UNIQUE INDEX oneOpenSession ON sessions (endedAt IS NULL) WHERE endedAt IS NULL;
+const SCANS_PER_READ = 500;
 
-  -- seq is the order of scanning, which scannedAt is not when the clock is changed.
-  CREATE TABLE scans (
-    seq INTEGER PRIMARY KEY AUTOINCREMENT,
-    id TEXT NOT NULL UNIQUE,
-    sessionId TEXT NOT NULL REFERENCES sessions (id),
-    format TEXT NOT NULL,
-    scannedAt INTEGER NOT NULL,
-    updatedAt INTEGER NOT NULL,
-    isDuplicate INTEGER NOT NULL,
-    edited INTEGER NOT NULL DEFAULT 0,
-    thumbnailPath TEXT,
-    latitude REAL,
-    longitude REAL,
-    accuracyM REAL,
-    locationStatus TEXT NOT NULL,
-    searchKey TEXT NOT NULL,
-    note TEXT NOT NULL DEFAULT '',
-    text TEXT NOT NULL,
-    rawText TEXT NOT NULL
-  );
-  CREATE INDEX scansBySession ON scans (sessionId);
-  CREATE INDEX scansByCode ON scans (rawText, format);
+async function toVersion2(db, onProgress) {
+  await db.exec(`
+    DROP TRIGGER countScan; DROP TRIGGER uncountScan; DROP TRIGGER removeEmptySession;
+    DROP INDEX sessionsByLatestScan; DROP INDEX oneOpenSession;
+    DROP INDEX scansBySession; DROP INDEX scansByCode; DROP TABLE codeCounts;
+    ALTER TABLE scans RENAME TO oldScans; ALTER TABLE sessions RENAME TO oldSessions;
+    ${VERSION_2}
+    INSERT INTO sessions (id, name, startedAt, endedAt, openOrder)
+      SELECT id, name, startedAt, endedAt,
+        CASE WHEN endedAt IS NULL THEN (SELECT max(lastSeq) + 1 FROM oldSessions) ELSE lastSeq END
+      FROM oldSessions WHERE count > 0`);
 
-  -- A code's count in a session. Counting its records would grow with each repeat.
-  CREATE TABLE codeCounts (
-    sessionId TEXT NOT NULL,
-    rawText TEXT NOT NULL,
-    format TEXT NOT NULL,
-    count INTEGER NOT NULL,
-    PRIMARY KEY (sessionId, rawText, format)
-  ) WITHOUT ROWID;
+  const { total } = await db.first('SELECT sum(count) AS total FROM oldSessions');
+  for (let after = 0, seq = 0, done = 0; ;) {
+    const rows = await db.all(
+      `SELECT * FROM oldScans WHERE seq > $after ORDER BY seq LIMIT ${SCANS_PER_READ}`,
+      { after },
+    );
+    if (rows.length === 0) break;
+    onProgress?.({ done, total });
+    after = rows.at(-1).seq;
+    done += rows.length;
+    await insertScans(
+      db,
+      rows.map((scan) => ({ ...scan, quantity: 1, seq: (seq = seqAfter(seq, scan.scannedAt)) })),
+    );
+  }
+  await db.exec('DROP TABLE oldScans; DROP TABLE oldSessions');
+}
 
-  CREATE TRIGGER countScan AFTER INSERT ON scans BEGIN
-    UPDATE sessions
-      SET count = count + 1, duplicates = duplicates + NEW.isDuplicate, lastSeq = NEW.seq
-      WHERE id = NEW.sessionId;
-    INSERT INTO codeCounts VALUES (NEW.sessionId, NEW.rawText, NEW.format, 1)
-      ON CONFLICT DO UPDATE SET count = count + 1;
-  END;
-
-  CREATE TRIGGER uncountScan AFTER DELETE ON scans BEGIN
-    UPDATE sessions SET count = count - 1, duplicates = duplicates - OLD.isDuplicate
-      WHERE id = OLD.sessionId;
-    UPDATE sessions SET lastSeq = (SELECT max(seq) FROM scans WHERE sessionId = OLD.sessionId)
-      WHERE id = OLD.sessionId AND lastSeq = OLD.seq AND count > 0;
-    DELETE FROM codeCounts
-      WHERE sessionId = OLD.sessionId AND rawText = OLD.rawText AND format = OLD.format
-        AND count = 1;
-    UPDATE codeCounts SET count = count - 1
-      WHERE sessionId = OLD.sessionId AND rawText = OLD.rawText AND format = OLD.format;
-  END;
-
-  CREATE TRIGGER removeEmptySession AFTER UPDATE OF count, endedAt ON sessions
-  WHEN NEW.count = 0 AND NEW.endedAt IS NOT NULL BEGIN
-    DELETE FROM sessions WHERE id = NEW.id;
-  END;
-
-  CREATE TABLE createdCodes (
-    seq INTEGER PRIMARY KEY,
-    id TEXT NOT NULL UNIQUE,
-    type TEXT NOT NULL,
-    fields TEXT NOT NULL,
-    payload TEXT NOT NULL,
-    label TEXT,
-    fgColor TEXT NOT NULL,
-    bgColor TEXT NOT NULL,
-    ecLevel TEXT NOT NULL,
-    imagePath TEXT NOT NULL,
-    createdAt INTEGER NOT NULL,
-    updatedAt INTEGER NOT NULL
-  );
-`;
-
-const MIGRATIONS = [VERSION_1];
+export const MIGRATIONS = [(db) => db.exec(VERSION_1), toVersion2];
 
 export class NewerDatabaseError extends Error {}
 
 /** Sets the connection up and brings the schema to the current version. */
-export async function prepareDatabase(db) {
+export async function prepareDatabase(db, onProgress) {
   const { user_version: version } = await db.first('PRAGMA user_version');
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
 
@@ -105,7 +54,9 @@ export async function prepareDatabase(db) {
     PRAGMA cache_size = -32768; -- KiB, at most: it holds the indexes of 100,000 scans.
     PRAGMA journal_size_limit = 8388608;
   `);
-  for (let done = version; done < MIGRATIONS.length; done += 1) {
-    await db.transaction(() => db.exec(`${MIGRATIONS[done]}; PRAGMA user_version = ${done + 1}`));
-  }
+  if (version === MIGRATIONS.length) return;
+  await db.transaction(async () => {
+    for (const migrate of MIGRATIONS.slice(version)) await migrate(db, onProgress);
+    await db.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
 }

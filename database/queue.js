@@ -1,9 +1,13 @@
 // One ordered queue for all access to the connection. expo-sqlite orders nothing itself.
 import { bestEffort } from '../utils/bestEffort';
 
-function prefixed(values = {}) {
+const ROWS_PER_INSERT = 50;
+
+/** Values are an array for `?`, or an object from which each `$name` in the SQL is taken. */
+function parametersOf(values = {}, names) {
+  if (Array.isArray(values)) return values;
   const parameters = {};
-  for (const name of Object.keys(values)) parameters[`$${name}`] = values[name];
+  for (const name of names) parameters[name] = values[name.slice(1)];
   return parameters;
 }
 
@@ -12,10 +16,13 @@ export function createQueue(connection) {
   const statements = new Map();
 
   async function execute(sql, values, collect) {
-    if (!statements.has(sql)) statements.set(sql, await connection.prepareAsync(sql));
-    const statement = statements.get(sql);
+    if (!statements.has(sql)) {
+      const names = [...new Set(sql.match(/\$\w+/g))];
+      statements.set(sql, { statement: await connection.prepareAsync(sql), names });
+    }
+    const { statement, names } = statements.get(sql);
     try {
-      return await collect(await statement.executeAsync(prefixed(values)));
+      return await collect(await statement.executeAsync(parametersOf(values, names)));
     } catch (error) {
       // A failed statement fails again on finalising, with a message that hides the cause.
       statements.delete(sql);
@@ -30,6 +37,18 @@ export function createQueue(connection) {
     // Always read to the end: a cursor left open would hold back checkpoints.
     all: (sql, values) => execute(sql, values, (result) => result.getAllAsync()),
     first: async (sql, values) => (await db.all(sql, values))[0] ?? null,
+
+    /** Several rows to a statement, since each statement is a trip to another thread. */
+    async insert(table, columns, rows) {
+      const placeholders = `(${columns.map(() => '?').join()})`;
+      for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+        const some = rows.slice(start, start + ROWS_PER_INSERT);
+        await db.run(
+          `INSERT INTO ${table} (${columns.join()}) VALUES ${some.map(() => placeholders).join()}`,
+          some.flatMap((row) => columns.map((column) => row[column])),
+        );
+      }
+    },
 
     async transaction(work) {
       await db.exec('BEGIN IMMEDIATE');

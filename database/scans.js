@@ -1,62 +1,35 @@
-// Saving, patching and editing single scans.
-import { searchKey } from '../utils/searchKey';
+// Reading, patching and editing single scans.
+import { createSave } from './saving';
+import { derivedColumns } from './scanRows';
+import { EDITED_AT } from './sessions';
 
-// Three index look-ups, so that the cost does not grow with history.
-const BEFORE_SAVE = `
-  SELECT open.id AS sessionId, open.count AS sessionCount, codeCounts.count AS codeCount,
-    earlier.id, earlier.seq, earlier.scannedAt
-  FROM (SELECT 1)
-  LEFT JOIN sessions AS open INDEXED BY oneOpenSession ON open.endedAt IS NULL
-  LEFT JOIN codeCounts ON codeCounts.sessionId = open.id
-    AND codeCounts.rawText = $rawText AND codeCounts.format = $format
-  LEFT JOIN scans AS earlier
-    ON earlier.seq = (SELECT max(seq) FROM scans WHERE rawText = $rawText AND format = $format)`;
+const WITH_TOTAL = `
+  SELECT scans.*, totals.items AS total, entryId, entries.name, expected, counted
+  FROM scans
+  LEFT JOIN totals ON totals.sessionId = scans.sessionId AND totals.text = scans.text
+  LEFT JOIN entries ON entries.id = entryId
+  WHERE scans.id = $id`;
 
-const INSERT_SCAN = `
-  INSERT INTO scans (id, sessionId, format, rawText, text, searchKey, scannedAt, updatedAt,
-    locationStatus, isDuplicate)
-  VALUES ($id, $sessionId, $format, $rawText, $rawText, $searchKey, $scannedAt, $scannedAt,
-    $locationStatus, $isDuplicate)`;
+const EDIT = `
+  UPDATE scans SET text = $text, note = $note, quantity = $quantity, edited = $edited,
+    searchKey = $searchKey, matchKey = $matchKey, retailKey = $retailKey, updatedAt = ${EDITED_AT}
+  WHERE id = $id`;
 
-const OTHER_SCANS = 'FROM scans WHERE rawText = $rawText AND format = $format AND seq <> $seq';
-const OTHER_SCANS_SHOWN = 5;
+/** Writes a scan's `text`, `note` and `quantity`, with `at` as its `updatedAt` if that is later. */
+export const writeEdit = (db, scan, at) => db.run(EDIT, { ...scan, ...derivedColumns(scan), at });
 
-export function createScanStore({ enqueue, write, newId, settleExpiry }) {
-  function insertWithSession(db, row) {
-    const sessionId = newId();
-    return db.transaction(async () => {
-      await db.run('INSERT INTO sessions (id, startedAt) VALUES ($sessionId, $scannedAt)', {
-        sessionId,
-        scannedAt: row.scannedAt,
-      });
-      return db.run(INSERT_SCAN, { ...row, sessionId });
-    });
-  }
-
+export function createScanStore(access) {
+  const { enqueue, write } = access;
   return {
-    /**
-     * Adds a scan to the open session, or to a new one. `isDuplicateOf` is asked about the latest
-     * record of the same code, in the same turn of the queue as the write.
-     */
-    save: (scan, isDuplicateOf) =>
-      write('scans', async (db) => {
-        await settleExpiry(db);
-        const { format, rawText } = scan;
-        const { sessionId, sessionCount, codeCount, ...latest } = await db.first(BEFORE_SAVE, {
-          format,
-          rawText,
-        });
-        const earlier = latest.id === null ? null : latest;
-        const isDuplicate = earlier !== null && isDuplicateOf(earlier);
-        const row = { ...scan, sessionId, isDuplicate, searchKey: searchKey(rawText) };
-        const inserted = await (sessionId ? db.run(INSERT_SCAN, row) : insertWithSession(db, row));
-        return {
-          seq: inserted.lastInsertRowId,
-          earlier,
-          isDuplicate,
-          sessionCount: (sessionCount ?? 0) + 1,
-          codeCount: (codeCount ?? 0) + 1,
-        };
+    save: createSave(access),
+
+    /** A scan's columns, its text's `total` in its session, and its list `entry` or null. */
+    get: (id) =>
+      enqueue(async (db) => {
+        const row = await db.first(WITH_TOTAL, { id });
+        if (!row) return null;
+        const { entryId, name, expected, counted, ...scan } = row;
+        return { ...scan, entry: entryId && { name, expected, counted } };
       }),
 
     /** False if the scan has been deleted meanwhile. */
@@ -66,37 +39,28 @@ export function createScanStore({ enqueue, write, newId, settleExpiry }) {
         return (await db.run(sql, { id, path })).changes > 0;
       }),
 
-    attachPlace: (id, { locationStatus, latitude, longitude, accuracyM }) =>
+    attachPlace: (id, place) =>
       write('scans', (db) =>
         db.run(
           `UPDATE scans SET locationStatus = $locationStatus, latitude = $latitude,
             longitude = $longitude, accuracyM = $accuracyM WHERE id = $id`,
-          { id, locationStatus, latitude, longitude, accuracyM },
+          { ...place, id },
         ),
       ),
 
-    edit: (id, { text, note }, updatedAt) =>
-      write('scans', (db) =>
-        db.run(
-          `UPDATE scans SET text = $text, note = $note, edited = $text <> rawText,
-            searchKey = $searchKey, updatedAt = $updatedAt WHERE id = $id`,
-          { id, text, note, updatedAt, searchKey: `${searchKey(text)}\n${searchKey(note)}` },
-        ),
-      ),
-
-    get: (id) => enqueue((db) => db.first('SELECT * FROM scans WHERE id = $id', { id })),
-
-    /** When else a scan's code was scanned: how often, and the latest few. */
-    othersLike: ({ format, rawText, seq }) =>
-      enqueue(async (db) => {
-        const code = { format, rawText, seq };
-        const { total } = await db.first(`SELECT count(*) AS total ${OTHER_SCANS}`, code);
-        const latest = await db.all(
-          `SELECT id, scannedAt, (SELECT name FROM sessions WHERE id = sessionId) AS sessionName
-          ${OTHER_SCANS} ORDER BY seq DESC LIMIT ${OTHER_SCANS_SHOWN}`,
-          code,
-        );
-        return { total, latest };
+    /**
+     * Changes any of `text`, `note` and `quantity`. `change` may be a function of the stored scan.
+     * Resolves to the scan as it was, or to null if it is gone.
+     */
+    edit: (id, change, at) =>
+      write('counts', async (db) => {
+        const scan = await db.first('SELECT * FROM scans WHERE id = $id', { id });
+        const values = scan && (typeof change === 'function' ? change(scan) : change);
+        // Saving with no change must not outrank an edit made on another phone.
+        if (scan && Object.keys(values).some((name) => values[name] !== scan[name])) {
+          await writeEdit(db, { ...scan, ...values }, at);
+        }
+        return scan;
       }),
   };
 }

@@ -23,7 +23,7 @@ const scanRow = (scan) => [
 const totalRow = (total) => [
   total.format,
   total.text,
-  total.count,
+  total.total,
   isoTime(total.firstAt),
   isoTime(total.lastAt),
 ];
@@ -51,7 +51,7 @@ export function createExporter({ store, history, files, clock }) {
       writeCsv(
         { files, name: fileName('totals', sessionName), columns: TOTAL_COLUMNS },
         async (addRows) => {
-          const totals = await history.totals(sessionId, onProgress);
+          const totals = await history.totals({ sessionIds: [sessionId] }, { onProgress });
           for (let start = 0; start < totals.length; start += TOTALS_PER_WRITE) {
             await addRows(totals.slice(start, start + TOTALS_PER_WRITE).map(totalRow));
           }
@@ -60,7 +60,7 @@ export function createExporter({ store, history, files, clock }) {
 
     async sessionText(sessionId) {
       let text = '';
-      await store.batches.read({ sessionId }, ['text', 'note'], (scans) => {
+      await store.batches.read({ sessionIds: [sessionId] }, ['text', 'note'], (scans) => {
         text += `${scans.map(scanAsText).join('\n')}\n`;
         if (text.length > MAX_LENGTH.sharedText) throw new UserError(t('errors.textTooLong'));
       });

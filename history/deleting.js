@@ -3,23 +3,25 @@ import { withTimeout } from '../utils/async';
 import { bestEffort } from '../utils/bestEffort';
 import { THUMBNAILS_FOLDER } from '../utils/filePaths';
 
-const FILES_PER_STEP = 500;
+/** Removes the images that the database lists as given up. What fails stays listed. */
+export async function removeDiscardedFiles({ store, files }) {
+  for (let some; (some = await store.deleting.discardedFiles()).length > 0;) {
+    await withTimeout(() => files.remove(some.map(({ path }) => path)));
+    await store.deleting.forgetDiscarded(some.at(-1).seq);
+  }
+}
 
 export function createDeleter({ store, files }) {
   return {
-    /** Records go first. A file that will not go is an orphan for the next launch's sweep. */
-    async removeScans(scope, onProgress) {
-      const paths = await store.batches.remove(scope);
-      await bestEffort('fileRemoval', async () => {
-        for (let done = 0; done < paths.length; done += FILES_PER_STEP) {
-          onProgress?.({ done, total: paths.length });
-          await withTimeout(() => files.remove(paths.slice(done, done + FILES_PER_STEP)));
-        }
-      });
+    /** `{ seqs }` or `{ sessionId }`. Records go first, then their photos. */
+    async removeScans({ seqs, sessionId }, onProgress) {
+      if (seqs) await store.deleting.removeScans(seqs, onProgress);
+      else await store.deleting.removeSession(sessionId, onProgress);
+      await bestEffort('fileRemoval', () => removeDiscardedFiles({ store, files }));
     },
 
     async removeAllHistory() {
-      await store.batches.erase();
+      await store.erase();
       await withTimeout(() => files.clearTemporary());
       // The folder itself stays, since it carries iOS's no-backup mark.
       for (const shard of await withTimeout(() => files.list(THUMBNAILS_FOLDER))) {

@@ -7,6 +7,6 @@ import { totalsOf } from './totals';
 export const createHistory = (parts) => ({
   ...createDeleter(parts),
   keepThumbnail: (scanId, jpeg) => saveScanPhoto(parts, scanId, jpeg),
-  totals: (sessionId, onProgress) => totalsOf(parts.store, sessionId, onProgress),
+  totals: (scope, options) => totalsOf(parts.store, scope, options),
   sweep: () => sweepLeftovers(parts),
 });

@@ -1,17 +1,66 @@
-// A session's totals: each code, by its current text, with its count and first and last time.
+// Totals: one line for each current text, or with a list for each entry, over a scope of sessions.
+import { TYPED } from '../constants/formats';
+import { sleep } from '../utils/async';
+import { stopIfAborted } from '../utils/errors';
 
-/** Most scanned first. Counted chunk by chunk, since one long query would hold up a scan. */
-export async function totalsOf(store, sessionId, onProgress) {
-  const totals = new Map();
-  await store.batches.read({ sessionId }, ['format', 'text', 'scannedAt'], (rows, progress) => {
-    for (const { format, text, scannedAt } of rows) {
-      const key = `${format}:${text}`;
-      if (!totals.has(key)) totals.set(key, { format, text, count: 0, firstAt: scannedAt });
-      const total = totals.get(key);
-      total.count += 1;
-      total.lastAt = scannedAt;
+const COLUMNS = ['format', 'text', 'quantity', 'scannedAt', 'sessionId', 'note', 'name', 'entryId'];
+const LINES_PER_TURN = 20000;
+const ENTRIES_PER_READ = 500;
+
+const NEVER_SCANNED = { format: null, total: 0, scans: 0, firstAt: null, lastAt: null };
+
+function addScan(line, scan, detailed) {
+  if (line.format === null || line.format === TYPED) line.format = scan.format;
+  line.name ??= scan.name;
+  line.total += scan.quantity;
+  line.scans += 1;
+  line.firstAt ??= scan.scannedAt;
+  line.lastAt = scan.scannedAt;
+  if (!detailed) return;
+  line.bySession ??= {};
+  line.bySession[scan.sessionId] = (line.bySession[scan.sessionId] ?? 0) + scan.quantity;
+  if (scan.note) (line.notes ??= new Set()).add(scan.note);
+}
+
+// By buckets and with pauses: one sort of many lines would block JavaScript.
+async function largestFirst(lines) {
+  const byTotal = new Map();
+  let count = 0;
+  for (const line of lines) {
+    if (!byTotal.has(line.total)) byTotal.set(line.total, []);
+    byTotal.get(line.total).push(line);
+    if ((count += 1) % LINES_PER_TURN === 0) await sleep();
+  }
+  return [].concat(...[...byTotal.keys()].sort((a, b) => b - a).map((total) => byTotal.get(total)));
+}
+
+/**
+ * Resolves to lines of `{ text, format, name, total, scans, firstAt, lastAt }`, largest first.
+ * `total` is items. With `detailed`, a line that has them also gets `bySession` (items by session
+ * id) and `notes` (a Set). For `{ listId }` they are its entries in order, with `entryId` and
+ * `expected`, and then what is not on it; one never scanned has a total of 0 and null for the rest.
+ */
+export async function totalsOf(store, scope, { detailed, onProgress, signal } = {}) {
+  const listed = new Map();
+  for (let after = scope.listId ? 0 : null; after !== null;) {
+    const page = await store.listTotals.entries(scope.listId, {
+      after,
+      limit: ENTRIES_PER_READ,
+      signal,
+    });
+    for (const entry of page.lines) listed.set(entry.entryId, { ...entry, ...NEVER_SCANNED });
+    after = page.next;
+  }
+
+  const others = new Map();
+  await store.batches.read(scope, COLUMNS, (scans, progress) => {
+    stopIfAborted(signal);
+    for (const scan of scans) {
+      let line = listed.get(scan.entryId) ?? others.get(scan.text);
+      if (!line) others.set(scan.text, (line = { text: scan.text, name: null, ...NEVER_SCANNED }));
+      addScan(line, scan, detailed);
     }
     onProgress?.(progress);
   });
-  return [...totals.values()].sort((a, b) => b.count - a.count);
+  return Array.from(listed.values()).concat(await largestFirst(others.values()));
 }

@@ -1,4 +1,4 @@
-// Decides whether a read falls inside the duplicate window of an earlier record.
+// Decides whether a scan is a duplicate, and which state it is shown in.
 import { MAX_WINDOW_SEC } from '../constants/limits';
 
 const LONGEST_WINDOW = MAX_WINDOW_SEC * 1000;
@@ -6,43 +6,56 @@ const PRUNE_EVERY = 60 * 1000;
 
 /** `now` is the steady clock. */
 export function createDuplicateJudge(now) {
-  const seenByScanId = new Map();
-  let firstSeqOfRun = Infinity;
+  const recent = new Map();
+  // The seqs of this run's scans that are older than any window.
+  const forgotten = { from: Infinity, to: 0 };
   let prunedAt = now();
 
-  function gapSince(earlier, seen, firstSeenWall) {
-    const earlierSeen = seenByScanId.get(earlier.id);
-    if (earlierSeen) return seen.first - earlierSeen.last;
-    // Forgotten in this run means older than any window. Before it, only the wall clock is known.
-    return earlier.seq >= firstSeqOfRun ? Infinity : firstSeenWall - earlier.scannedAt;
+  function prune() {
+    prunedAt = now();
+    for (const [id, { seen, seq = 0 }] of recent) {
+      // The slack covers reads that are still waiting in the write queue.
+      if (prunedAt - seen.last <= LONGEST_WINDOW + PRUNE_EVERY) continue;
+      recent.delete(id);
+      forgotten.from = Math.min(forgotten.from, seq || Infinity);
+      forgotten.to = Math.max(forgotten.to, seq);
+    }
+  }
+
+  /** From the earlier read's last sighting. Of another run or phone, only the wall time is known. */
+  function gapSince(earlier, { seen, firstSeenAt }) {
+    const known = recent.get(earlier.id);
+    if (known) return seen.first - known.seen.last;
+    const old = earlier.seq >= forgotten.from && earlier.seq <= forgotten.to;
+    return Math.max(firstSeenAt - earlier.scannedAt, old ? LONGEST_WINDOW + 1 : 0);
   }
 
   return {
+    gapSince,
+
     /** Ties a record to its read's `seen`, which moves on while the code stays in view. */
-    remember(scanId, seen) {
-      seenByScanId.set(scanId, seen);
-      if (now() - prunedAt < PRUNE_EVERY) return;
-      prunedAt = now();
-      for (const [id, { last }] of seenByScanId) {
-        // The slack covers reads that are still waiting in the write queue.
-        if (prunedAt - last > LONGEST_WINDOW + PRUNE_EVERY) seenByScanId.delete(id);
-      }
+    remember(scanId, seen, seq) {
+      recent.set(scanId, { seen, seq });
+      if (now() - prunedAt >= PRUNE_EVERY) prune();
     },
 
-    noteSaved(seq) {
-      firstSeqOfRun = Math.min(firstSeqOfRun, seq);
-    },
-
-    isDuplicate({ earlier, seen, firstSeenWall, settings }) {
+    /** `past` is described in database/saving.js. `read` is `{ seen, firstSeenAt }`. */
+    isDuplicate({ earlier, entry }, read, settings) {
+      if (entry?.usedOnce) return entry.counted >= (entry.expected || 1);
+      if (!earlier) return false;
       if (settings.duplicateAnyTime) return true;
+      if (settings.duplicateFromNow) return earlier.scannedAt >= settings.duplicateSince;
       const window = settings.duplicateWindowSec * 1000;
-      return window > 0 && gapSince(earlier, seen, firstSeenWall) <= window;
+      return window > 0 && gapSince(earlier, read) <= window;
     },
   };
 }
 
-/** Which of the toast's three states a saved scan gets. */
-export function outcomeOf({ earlier, isDuplicate }, settings) {
-  if (!earlier) return 'saved';
-  return isDuplicate && settings.duplicateAlert ? 'duplicate' : 'seenBefore';
+/** 'saved', 'seenBefore', 'duplicate' or 'notOnList'. */
+export function outcomeOf({ past, isDuplicate }, settings) {
+  if (past.listId && !past.entry) return 'notOnList';
+  if (isDuplicate && settings.duplicateAlert) return 'duplicate';
+  return past.earlier || past.relatedAt ? 'seenBefore' : 'saved';
 }
+
+export const isWarning = (outcome) => outcome === 'duplicate' || outcome === 'notOnList';

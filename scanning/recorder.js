@@ -1,41 +1,59 @@
-// Writes one record for a read, and patches its place in afterwards.
-import { createDuplicateJudge, outcomeOf } from './duplicates';
-import { createLocator } from './locator';
+// Records a code, from the camera or typed: one write, then its place when that arrives.
 import { bestEffort } from '../utils/bestEffort';
+import { createDuplicateJudge, outcomeOf } from './duplicates';
 
-export function createRecorder({ store, clock, now, newId, position, onLocationDenied }) {
+/** `locate(onPlace)` finds where the phone is. `onPlace(scanId, place)` follows each stored place. */
+export function createRecorder({ store, clock, now, newId, locate, onPlace }) {
   const judge = createDuplicateJudge(now);
-  const locate = createLocator({ position, now });
 
-  async function patchPlace(scanId, locating) {
-    const place = await locating;
-    if (!place) return;
-    if (place.locationStatus === 'denied') onLocationDenied();
-    await store.scans.attachPlace(scanId, place);
+  function lastSeenOf({ earlier, relatedAt }, read) {
+    if (earlier && earlier.scannedAt >= relatedAt) {
+      return { at: earlier.scannedAt, ago: Math.max(0, judge.gapSince(earlier, read)) };
+    }
+    return relatedAt && { at: relatedAt, ago: Math.max(0, read.firstSeenAt - relatedAt) };
   }
 
-  /** Resolves after the commit. `byHand` is Add one, which is never flagged. */
+  /**
+   * Resolves after the commit, to `{ scan, session, locating }`. A scan has the fields that
+   * `store.scans.get` gives the toast, its `outcome`, and for a repeat `lastSeen: { at, ago }`.
+   * `locating` settles when no further place will come, and is false with tagging off.
+   */
   return async function record(
-    { seen = { first: now(), last: now() }, ...code },
+    { format, rawText, seen = { first: now(), last: now() } },
     settings,
-    byHand,
   ) {
     const id = newId();
     const scannedAt = clock.wall();
-    const firstSeenWall = scannedAt - (now() - seen.first);
+    const read = { seen, firstSeenAt: scannedAt - (now() - seen.first) };
+    // "unavailable" until a fix arrives, so that it is still true after a kill.
+    const locationStatus = settings.locationTagging ? 'unavailable' : 'off';
+    const written = { id, format, rawText, scannedAt, locationStatus };
+
     judge.remember(id, seen);
-
-    const saving = store.scans.save(
-      // "unavailable" until a fix arrives, so that it is still true after a kill.
-      { ...code, id, scannedAt, locationStatus: settings.locationTagging ? 'unavailable' : 'off' },
-      (earlier) => !byHand && judge.isDuplicate({ earlier, seen, firstSeenWall, settings }),
-    );
-    // Asked for now: behind a slow write, the phone may have moved on.
-    const locating = settings.locationTagging && locate();
+    const saving = store.scans.save(written, (past) => judge.isDuplicate(past, read, settings));
+    const attach = (place) =>
+      bestEffort('placeWrite', async () => {
+        await store.scans.attachPlace(id, place);
+        onPlace(id, place);
+      });
+    // Asked for now: after a slow write, the phone may have moved on. The queue keeps the order.
+    const locating = settings.locationTagging && locate(attach);
     const saved = await saving;
+    judge.remember(id, seen, saved.seq);
 
-    judge.noteSaved(saved.seq);
-    if (locating) bestEffort('position', () => patchPlace(id, locating));
-    return { ...code, ...saved, id, seen, scannedAt, outcome: outcomeOf(saved, settings) };
+    const { seq, total, session, past } = saved;
+    const scan = {
+      ...written,
+      seq,
+      sessionId: session.id,
+      text: rawText,
+      note: '',
+      quantity: 1,
+      total,
+      entry: past.entry && { ...past.entry, counted: past.entry.counted + 1 },
+      outcome: outcomeOf(saved, settings),
+      lastSeen: lastSeenOf(past, read),
+    };
+    return { scan, session, locating };
   };
 }

@@ -1,91 +1,128 @@
-// The core job: sighting → normalise → confirm and debounce → one queued write → feedback.
+// The core job. The watcher or a typed code calls `record`; the toast and the counter follow it.
 import { createStore } from 'zustand/vanilla';
 
+import { READING } from '../constants/durations';
+import { TYPED } from '../constants/formats';
+import { bestEffort } from '../utils/bestEffort';
+import { createCorrections } from './corrections';
+import { createLocator } from './locator';
 import { createRecorder } from './recorder';
 import { createSteadyClock } from './steadyClock';
+import { createToast } from './toast';
+import { resolveTypedCode } from './typedCode';
 import { createWatcher } from './watcher';
-import { READING } from '../constants/durations';
-import { bestEffort } from '../utils/bestEffort';
 
 export async function startScanner({ store, settings, devices, history, clock, newId }) {
   const state = createStore(() => ({
-    sessionOpen: false,
-    count: 0,
+    // As `store.sessions.summary` gives them.
+    session: null,
+    list: null,
     lastSession: null,
     toast: null,
-    lastScanId: null,
-    lastDuplicateId: null,
+    toastFresh: false,
+    // The latest scan, even while the toast holds an earlier one.
+    lastScan: null,
+    // The ids of scans whose place is on its way.
+    locating: [],
     failure: null,
     locationBanner: false,
   }));
   const steady = createSteadyClock(clock);
   const { now } = steady;
-  const { position } = devices;
-  const write = createRecorder({ store, clock, now, newId, position, onLocationDenied });
+  const toast = createToast(state);
+  const locate = createLocator({ position: devices.position, now });
+  const write = createRecorder({ store, clock, now, newId, locate, onPlace });
   const watcher = createWatcher({
     now,
     settings,
-    record,
+    record: (code) => record(code).catch(pauseForFailure),
     keepStill: async (scanId, still, bounds) =>
       history.keepThumbnail(scanId, await devices.makeThumbnail(still, bounds)),
   });
 
-  function onLocationDenied() {
-    if (settings.getState().locationBannerShown) return;
-    settings.change({ locationBannerShown: true });
-    state.setState({ locationBanner: true });
-  }
-
-  async function record(code, byHand) {
+  /** Resolves to the scan after its commit, and only then shows success. */
+  async function record(code) {
     const current = settings.getState();
-    let scan;
-    try {
-      scan = await write(code, current, byHand);
-    } catch (error) {
-      const unsaved = (state.getState().failure?.unsaved ?? 0) + 1;
-      state.setState({ failure: { unsaved, error }, toast: null });
-      watcher.setPaused('failure', true);
-      return null;
-    }
-    state.setState({
-      sessionOpen: true,
-      count: scan.sessionCount,
-      toast: scan,
-      lastScanId: scan.id,
-      ...(scan.outcome === 'duplicate' && { lastDuplicateId: scan.id }),
-    });
+    const { scan, session, locating } = await write(code, current);
+    state.setState(({ list }) => ({
+      session,
+      lastScan: scan,
+      list: scan.entry?.counted === 1 ? { ...list, found: list.found + 1 } : list,
+    }));
+    if (locating) followLocating(scan.id, locating);
+    toast.show(scan);
     devices.signal(scan.outcome, current);
     return scan;
   }
 
-  /** With an id, only if the toast still shows that scan. */
-  function clearToast(scanId) {
-    if (!scanId || state.getState().toast?.id === scanId) state.setState({ toast: null });
+  function pauseForFailure(error) {
+    const unsaved = (state.getState().failure?.unsaved ?? 0) + 1;
+    state.setState({ failure: { unsaved, error } });
+    toast.fade();
+    watcher.setPaused('failure', true);
+    return null;
   }
 
-  const refreshSession = async () => state.setState(await store.sessions.summary());
+  async function followLocating(scanId, finished) {
+    state.setState(({ locating }) => ({ locating: [...locating, scanId] }));
+    await finished;
+    state.setState(({ locating }) => ({ locating: locating.filter((id) => id !== scanId) }));
+  }
+
+  function onPlace(scanId, place) {
+    toast.update(scanId, place);
+    if (place.locationStatus !== 'denied' || settings.getState().locationBannerShown) return;
+    settings.change({ locationBannerShown: true });
+    state.setState({ locationBanner: true });
+  }
+
+  // All reads are queued together, so that no save can come between them.
+  function refresh() {
+    const summary = store.sessions.summary();
+    const toasts = toast.scans().map(async ({ id }) => {
+      const [{ session }, scan] = await Promise.all([summary, store.scans.get(id)]);
+      if (scan && scan.sessionId === session?.id) toast.update(id, scan);
+      else toast.remove(id);
+    });
+    return Promise.all([summary.then(state.setState), ...toasts]);
+  }
 
   await store.sessions.expire(null);
-  await refreshSession();
-  store.onChange((change) => change === 'sessions' && bestEffort('counter', refreshSession));
+  await refresh();
+  store.onChange((change) => change === 'counts' && bestEffort('counter', refresh));
 
   return {
     state,
-    clearToast,
-
     ...watcher,
+    ...createCorrections({
+      store,
+      history,
+      clock,
+      toast,
+      onCounted: () => devices.signal('saved', settings.getState()),
+    }),
 
-    addOne: ({ format, rawText, seen }) => record({ format, rawText, seen }, true),
-
-    async undo(toast) {
-      await history.removeScans({ seqs: [toast.seq] });
-      clearToast(toast.id);
+    /**
+     * Records a typed code, and throws if that fails. With `queryDoubt`, a retail number with a
+     * wrong check digit is not recorded, and the result is null.
+     */
+    async typeCode(typed, { queryDoubt } = {}) {
+      const { text, doubtful } = await resolveTypedCode(store, typed);
+      return doubtful && queryDoubt ? null : record({ format: TYPED, rawText: text });
     },
 
-    async endSession() {
-      await store.sessions.end(clock.wall());
-      clearToast();
+    /** Puts a scan of the open session back on the quiet strip, so that Add one acts on it. */
+    async recall(scanId) {
+      const scan = await store.scans.get(scanId);
+      const { session, toast: shown } = state.getState();
+      if (scan && scan.sessionId === session?.id && scanId !== shown?.id) {
+        toast.show({ ...scan, outcome: 'counted' });
+      }
     },
+
+    fadeToast: toast.fade,
+
+    endSession: () => store.sessions.end(clock.wall()),
 
     continueSession: (sessionId) => store.sessions.resume(sessionId, clock.wall()),
 

@@ -27,7 +27,7 @@ export default function Scan() {
   const allowed = access === 'granted' || samples !== null;
 
   // Elsewhere its scan can be edited or deleted, and Undo or Add one would then mislead.
-  useFocusEffect(useCallback(() => () => scanner.clearToast(), [scanner]));
+  useFocusEffect(useCallback(() => () => scanner.fadeToast(), [scanner]));
 
   function toggleSamples() {
     samples?.stop();

@@ -1,5 +1,6 @@
 // The form in which text is searched. It is stored with each scan, so a change needs a migration.
 import { asciiDigits } from './digits';
+import { asScanned } from './retailNumbers';
 import { onOneLine, storable } from './text';
 
 const PLAIN_ASCII = /^[ -~]*$/;
@@ -17,4 +18,21 @@ export function searchKey(text) {
     .toLowerCase()
     .toUpperCase()
     .replace(LOOKALIKE, (character) => LOOKALIKES[character]);
+}
+
+/** `key` is the query as it is searched. `printed` is that of a printed number as it is scanned. */
+export function searchTerms(query) {
+  const key = searchKey(query.trim());
+  let printed = key;
+  if (/^\d[\d -]*$/.test(key)) printed = asScanned(key.replace(/[ -]/g, ''));
+  else if (/^\(\d{2,4}\)/.test(key)) printed = key.replace(/[() ]/g, '');
+  return { key, printed: printed === key ? null : printed };
+}
+
+/** The same test as the database makes, for a text in memory. */
+export function hasTerms(text, { key, printed }) {
+  const searched = searchKey(text);
+  return (
+    searched.includes(key) || (printed !== null && searched.replaceAll('␝', '').includes(printed))
+  );
 }

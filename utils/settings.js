@@ -6,8 +6,12 @@ import { FORMAT_NAMES } from '../constants/formats';
 import { MAX_WINDOW_SEC } from '../constants/limits';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'];
+export const AIM_CHOICES = ['guide', 'crosshair', 'all'];
+const LATEST_TIME = Date.UTC(2200, 0);
 
 const seconds = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_WINDOW_SEC));
+
+const time = v.nullable(v.pipe(v.number(), v.minValue(0), v.maxValue(LATEST_TIME)));
 
 const SETTINGS = {
   theme: [v.picklist(THEME_CHOICES), 'system'],
@@ -16,6 +20,11 @@ const SETTINGS = {
   saveThumbnails: [v.boolean(), true],
   duplicateWindowSec: [seconds, 3],
   duplicateAnyTime: [v.boolean(), false],
+  // From now on. Its start is kept while another window is in force.
+  duplicateFromNow: [v.boolean(), false],
+  duplicateSince: [time, null],
+  aim: [v.picklist(AIM_CHOICES), 'guide'],
+  lastBackupAt: [time, null],
   duplicateAlert: [v.boolean(), true],
   vibrate: [v.boolean(), true],
   sound: [v.boolean(), false],

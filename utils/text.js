@@ -40,7 +40,18 @@ export const onOneLine = (text) => showControls(text).replace(/\r\n|[\r\n\t]/g, 
 
 export const lengthOf = (text) => Array.from(text).length;
 
-export const isBlank = (text) => text.trim() === '';
+const VISIBLE = /[^\s\p{Cf}]/u;
+
+export const isBlank = (text) => !VISIBLE.test(text);
+
+/** Drops spaces and invisible marks from both ends. */
+export function trimInvisible(text) {
+  const isInvisible = (at) => !VISIBLE.test(text[at]);
+  let [start, end] = [0, text.length];
+  while (start < end && isInvisible(start)) start += 1;
+  while (end > start && isInvisible(end - 1)) end -= 1;
+  return text.slice(start, end);
+}
 
 /** The first `limit` characters on one line, with an ellipsis if there are more. */
 export function excerpt(text, limit) {

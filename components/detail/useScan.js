@@ -7,7 +7,10 @@ async function readDetail(store, id) {
   return {
     scan,
     session: await store.sessions.get(scan.sessionId),
-    others: await store.scans.othersLike(scan),
+    others: {
+      total: (await store.texts.count(scan.text)) - 1,
+      latest: (await store.texts.scans(scan.text, {}, 6)).filter((other) => other.id !== id),
+    },
   };
 }
 

@@ -1,10 +1,11 @@
 // Turns pages of rows from the database into the History list's items.
+import { isFolded } from '../../utils/folding';
 
-const isFolded = ({ all, except }, sessionId) => all !== except.includes(sessionId);
-
-export function toggleFold({ all, except }, sessionId) {
-  const others = except.filter((id) => id !== sessionId);
-  return { all, except: others.length < except.length ? others : [...except, sessionId] };
+function headerOf(row, folding) {
+  const { sessionId: id, sessionName: name, listId, startedAt, endedAt, lastSeq } = row;
+  const { count, items, duplicates } = row;
+  const session = { id, name, listId, startedAt, endedAt, lastSeq, count, items, duplicates };
+  return { ...session, kind: 'session', folded: isFolded(folding, id) };
 }
 
 /** A header before each session's first row. A folded session is its header alone. */
@@ -13,12 +14,7 @@ export function listItems(pages) {
   let session = null;
   for (const { rows, folding } of pages) {
     for (const row of rows) {
-      if (row.sessionId !== session?.id) {
-        const { sessionId: id, name, startedAt, endedAt, count, duplicates } = row;
-        const folded = isFolded(folding, id);
-        session = { kind: 'session', id, name, startedAt, endedAt, count, duplicates, folded };
-        items.push(session);
-      }
+      if (row.sessionId !== session?.id) items.push((session = headerOf(row, folding)));
       if (!session.folded) items.push(row);
     }
   }

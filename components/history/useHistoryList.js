@@ -3,10 +3,9 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
-import { listItems, toggleFold } from './listItems';
+import { toggleFold, UNFOLDED } from '../../utils/folding';
+import { listItems } from './listItems';
 import { useCore } from '../../contexts/CoreContext';
-
-const UNFOLDED = { all: false, except: [] };
 
 // A new search starts unfolded, so that its matches can be seen.
 const foldingUnder = (filter, chosen) => (chosen?.filter === filter ? chosen.folding : UNFOLDED);

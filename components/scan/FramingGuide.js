@@ -15,7 +15,9 @@ const LINE = { d: BRACKETS, fill: 'none', strokeLinecap: 'round', strokeLinejoin
 
 export default function FramingGuide() {
   const { aim, amber, glass } = usePalette();
-  const duplicateId = useScannerState((state) => state.lastDuplicateId);
+  const duplicateId = useScannerState(
+    (state) => state.toast?.outcome === 'duplicate' && state.toast.id,
+  );
   const [idAtMount] = useState(duplicateId);
   const flashing =
     useChangedWithin(duplicateId, DISPLAY.duplicateFlash) && duplicateId !== idAtMount;

@@ -10,7 +10,7 @@ import { SPACE } from '../../constants/metrics';
 import { useScannerState } from '../../contexts/CoreContext';
 
 function LatestToast() {
-  const toast = useScannerState((state) => state.toast);
+  const toast = useScannerState((state) => state.toastFresh && state.toast);
   return toast && <Toast scan={toast} />;
 }
 

@@ -10,7 +10,7 @@ import { GlassButton } from '../ui/Glass';
 export default function SessionControls() {
   const { scanner } = useCore();
   const { report } = usePrompts();
-  const sessionOpen = useScannerState((state) => state.sessionOpen);
+  const sessionOpen = useScannerState((state) => state.session !== null);
   const last = useScannerState((state) => state.lastSession);
   const change = (action) => () => report(t('errors.change'), action);
 

@@ -1,11 +1,10 @@
 // The strip that answers each scan, with Undo and Add one.
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import ToastSummary, { OUTCOMES } from './ToastSummary';
 import { usePressedScan } from './usePressedScan';
-import { DISPLAY } from '../../constants/durations';
 import { RADIUS, SHADOW, SPACE } from '../../constants/metrics';
 import { TEXT_SCALE } from '../../constants/typography';
 import { useCore } from '../../contexts/CoreContext';
@@ -21,14 +20,8 @@ export default function Toast({ scan }) {
   const { scanner } = useCore();
   const { report } = usePrompts();
   const palette = usePalette();
-  const [held, setHeld] = useState(false);
+  const [, setHeld] = useState(false);
   const pressProps = usePressedScan(scan, setHeld);
-
-  useEffect(() => {
-    if (held) return undefined;
-    const timer = setTimeout(() => scanner.clearToast(scan.id), DISPLAY.toast);
-    return () => clearTimeout(timer);
-  }, [scanner, scan.id, held]);
 
   const undo = (pressed) =>
     report(t('errors.delete'), async () => {

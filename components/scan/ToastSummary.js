@@ -26,8 +26,7 @@ export default function ToastSummary({ scan }) {
   const word = t(`scan.${scan.outcome}`);
   const text = excerpt(scan.rawText, MAX_LENGTH.toastText);
   const lastScanned =
-    scan.earlier &&
-    t('scan.lastScanned', { time: clockTime(scan.earlier.scannedAt, scan.scannedAt) });
+    scan.lastSeen && t('scan.lastScanned', { time: clockTime(scan.lastSeen.at, scan.scannedAt) });
   const detail = [FORMATS[scan.format].label, lastScanned].filter(Boolean).join(' · ');
 
   // Each scan rises into place, so that two alike are seen as two.
@@ -50,9 +49,9 @@ export default function ToastSummary({ scan }) {
           <AppText variant="heading" tone={tone} maxFontSizeMultiplier={TEXT_SCALE.overCamera}>
             {word}
           </AppText>
-          {scan.earlier && (
+          {scan.lastSeen && (
             <AppText variant="heading" tone={ink} maxFontSizeMultiplier={TEXT_SCALE.overCamera}>
-              {t('common.times', { count: scan.codeCount })}
+              {t('common.times', { count: scan.total })}
             </AppText>
           )}
         </Row>

@@ -12,7 +12,7 @@ import { Glass, GlassButton } from '../ui/Glass';
 import Row from '../ui/Row';
 
 function Counter() {
-  const count = useScannerState((state) => state.count);
+  const count = useScannerState((state) => state.session?.count ?? 0);
   return (
     <Glass style={styles.counter}>
       <AppText

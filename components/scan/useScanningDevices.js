@@ -11,7 +11,7 @@ import { prepareTones } from '../../services/tones';
 import { bestEffort } from '../../utils/bestEffort';
 
 export function useScanningDevices() {
-  const lastScanId = useScannerState((state) => state.lastScanId);
+  const lastScanId = useScannerState((state) => state.lastScan?.id);
   const inUse = useChangedWithin(lastScanId, READING.screenAwake);
   useEffect(() => {
     if (!inUse) return undefined;

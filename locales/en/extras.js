@@ -4,6 +4,7 @@ export default {
     photo: 'Photos cannot be taken right now. Scans are saved without them.',
     position: 'No position can be found. Scans are saved without a place.',
     positionWatch: 'The position cannot be followed, so some scans may get no place.',
+    placeWrite: 'Places cannot be stored. Scans are saved without them.',
     vibration: 'Vibration is not working. Watch the screen for repeats.',
     sound: 'Sound is not working. Watch the screen for repeats.',
     keepAwake: 'The screen cannot be kept on, so it may lock while you scan.',

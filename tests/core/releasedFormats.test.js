@@ -15,7 +15,7 @@ test('a version 1 database opens whole, and goes on working', async () => {
   const each = (records, read) => Promise.all(records.map(({ id }) => read(id)));
   const [ended, leftOpen] = stored.sessions;
 
-  expect(await store.browse.size()).toEqual({ scans: 7, sessions: 2 });
+  expect(await store.browse.size()).toEqual({ scans: 7, items: 7, sessions: 2 });
   expect(await each(stored.scans, store.scans.get)).toMatchObject(stored.scans);
   expect(await each(stored.sessions, store.sessions.get)).toMatchObject([
     ended,
@@ -26,7 +26,7 @@ test('a version 1 database opens whole, and goes on working', async () => {
 
   await scanner.continueSession(leftOpen.id);
   await scan({ format: 'qr', rawText: 'TKT-0017' });
-  expect(scanner.state.getState()).toMatchObject({ count: 4, toast: { codeCount: 3 } });
+  expect(scanner.state.getState()).toMatchObject({ session: { count: 4 }, toast: { total: 3 } });
   await connection.closeAsync();
 });
 

@@ -39,7 +39,8 @@ export async function startRig({
     clock: { wall: () => Date.now() + wallShift, monotonic: () => performance.now() },
     files: { ...files },
     signals: [],
-    toasts: [],
+    /** Each scan that was reported as saved. */
+    announced: [],
     /** What the lens sees; a still holds this text. */
     inView: null,
     stillDelay: 0,
@@ -151,7 +152,7 @@ export async function startRig({
       await createCore({ connection, settings, devices, clock, newId: randomUUID }),
     );
     rig.scanner.state.subscribe(
-      ({ toast }, before) => toast && toast !== before.toast && rig.toasts.push(toast),
+      ({ lastScan }, before) => lastScan !== before.lastScan && rig.announced.push(lastScan),
     );
     rig.scanner.setCamera(rig.camera);
   }

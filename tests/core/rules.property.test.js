@@ -22,7 +22,6 @@ const STEP = fc.oneof(
   step('lock', 1, lengths(5000, 45000, 700000)),
   step('writes', 3, { mode: fc.constantFrom('quick', 'quick', 'slow', 'failing') }),
   step('undo', 2),
-  step('addOne', 2),
   step('dismiss', 4),
   step('endSession', 1),
   step('continue', 1),
@@ -70,17 +69,16 @@ async function play(steps, duplicateWindowSec) {
   }
 
   function write() {
-    const { read, byHand } = queued.shift();
+    const { read } = queued.shift();
     if (mode === 'failing') {
-      read.forgotten ||= !byHand;
+      read.forgotten = true;
       paused = true;
       follow();
       throw new Error('write failed');
     }
     const earlier = expected.findLast((record) => record.read.code === read.code);
     const gap = earlier && read.first - (earlier.beforeRestart ? earlier.at : earlier.read.last);
-    const isDuplicate =
-      !byHand && earlier && duplicateWindowSec > 0 && gap <= duplicateWindowSec * 1000;
+    const isDuplicate = earlier && duplicateWindowSec > 0 && gap <= duplicateWindowSec * 1000;
     return { read, isDuplicate: isDuplicate ? 1 : 0, repeat: Boolean(earlier) };
   }
 
@@ -131,17 +129,9 @@ async function play(steps, duplicateWindowSec) {
     writes: (chosen) => (mode = chosen.mode),
     async undo() {
       await drain();
-      const { toast } = rig.state();
-      if (!toast) return;
-      await rig.scanner.undo(toast);
+      if (!(await rig.scanner.undo(rig.state().lastScan ?? {}))) return;
       expected.pop();
-      rig.toasts.pop();
-    },
-    addOne() {
-      const { toast } = rig.state();
-      if (!toast) return;
-      queued.push({ read: expected.at(-1).read, byHand: true, at: rules.time });
-      rig.scanner.addOne(toast);
+      rig.announced.pop();
     },
     dismiss() {
       rig.scanner.dismissFailure();
@@ -187,8 +177,8 @@ test('nothing shown as saved is missing, nothing is saved twice, and counts equa
       expect(scans.map(({ rawText, isDuplicate }) => [rawText, isDuplicate])).toEqual(
         expected.map(({ read, isDuplicate }) => [read.code.data, isDuplicate]),
       );
-      expect(rig.toasts.map((toast) => toast.id)).toEqual(scans.map((scan) => scan.id));
-      expect(rig.toasts.map((toast) => toast.outcome !== 'saved')).toEqual(
+      expect(rig.announced.map((toast) => toast.id)).toEqual(scans.map((scan) => scan.id));
+      expect(rig.announced.map((toast) => toast.outcome !== 'saved')).toEqual(
         expected.map((record) => record.repeat),
       );
 
@@ -197,13 +187,13 @@ test('nothing shown as saved is missing, nothing is saved twice, and counts equa
         const own = scans.filter((scan) => scan.sessionId === session.id);
         expect(session.count).toBe(own.length);
         expect(session.duplicates).toBe(own.filter((scan) => scan.isDuplicate).length);
-        expect(own.length > 0 || session.endedAt === null).toBe(true);
+        expect(own.length).toBeGreaterThan(0);
       }
-      expect(rig.state().count).toBe(
+      expect(rig.state().session?.count ?? 0).toBe(
         sessions.find((session) => session.endedAt === null)?.count ?? 0,
       );
-      expect(rig.sql('SELECT * FROM codeCounts ORDER BY 1, 2, 3')).toEqual(
-        rig.sql('SELECT sessionId, rawText, format, count(*) AS count FROM scans GROUP BY 1, 2, 3'),
+      expect(rig.sql('SELECT sessionId, text, items FROM totals ORDER BY 1, 2')).toEqual(
+        rig.sql('SELECT sessionId, text, count(*) AS items FROM scans GROUP BY 1, 2'),
       );
       seen.records += scans.length;
       seen.duplicates += scans.filter((scan) => scan.isDuplicate).length;

@@ -7,8 +7,8 @@ import { mixedCodes } from '../support/workload';
 async function scanForever(path, seed) {
   writeSync(1, 'started\n');
   const { scanner, scan } = await startBareCore(path);
-  scanner.state.subscribe(({ lastScanId }, before) => {
-    if (lastScanId !== before.lastScanId) writeSync(1, `${lastScanId}\n`);
+  scanner.state.subscribe(({ lastScan }, before) => {
+    if (lastScan !== before.lastScan) writeSync(1, `${lastScan.id}\n`);
   });
   const nextCode = mixedCodes(seed);
   for (let burst = 1; ; burst += 1) {

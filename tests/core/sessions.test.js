@@ -9,7 +9,7 @@ test('9 minutes in the background keep the session; 11 end it when the app left'
   await rig.hold(qr('2'));
   const leftAt = rig.clock.wall();
   await rig.lock(11 * MINUTE);
-  expect(rig.state()).toMatchObject({ count: 0, sessionOpen: false, lastSession: { count: 2 } });
+  expect(rig.state()).toMatchObject({ session: null, lastSession: { count: 2 } });
   await rig.hold(qr('3'));
   expect(rig.sessions()).toMatchObject([
     { count: 2, endedAt: leftAt },
@@ -23,7 +23,7 @@ test('after a kill, the open session ends at its last scan', async () => {
   await rig.hold(qr('2'), MINUTE);
   await rig.restart(HOUR);
   expect(rig.sessions()).toMatchObject([{ count: 2, endedAt: rig.scans()[1].scannedAt }]);
-  expect(rig.state()).toMatchObject({ count: 0, lastSession: { count: 2 } });
+  expect(rig.state()).toMatchObject({ session: null, lastSession: { count: 2 } });
 });
 
 test('an expiry that cannot be written still keeps the next scan out of the old session', async () => {
@@ -32,7 +32,7 @@ test('an expiry that cannot be written still keeps the next scan out of the old 
   rig.connection.native.beforeRun = (sql) =>
     sql.includes('UPDATE') && Promise.reject(new Error('full'));
   await rig.lock(HOUR);
-  expect(rig.state().count).toBe(0);
+  expect(rig.state().session).toBeNull();
   rig.connection.native.beforeRun = null;
   await rig.hold(qr('2'));
   expect(counts(rig)).toEqual([1, 1]);
@@ -42,6 +42,7 @@ test('End session clears the toast, and Continue ends the open session first', a
   const rig = await startRig();
   await rig.hold(qr('1'));
   await rig.scanner.endSession();
+  await rig.wait();
   expect(rig.state().toast).toBeNull();
   await rig.hold(qr('2'));
   const [first, second] = rig.sessions();
@@ -58,7 +59,7 @@ test('deleting 2 of 37 scans leaves 35 in the counter and the header', async () 
   const saved = await saveTexts(rig, numbered(37));
   await rig.history.removeScans({ seqs: [saved[3].seq, saved[36].seq] });
   await rig.wait();
-  expect(rig.state().count).toBe(35);
+  expect(rig.state().session.count).toBe(35);
   expect((await rig.store.browse.page()).rows[0]).toMatchObject({ count: 35, text: 'N35' });
 });
 
@@ -66,7 +67,7 @@ test('a deleted open session does not lend its name to the next scan', async () 
   const rig = await startRig();
   await saveTexts(rig, ['old']);
   const [{ id }] = rig.sessions();
-  await rig.store.sessions.rename(id, 'Aisle 4');
+  await rig.store.sessions.rename(id, 'Aisle 4', 0);
   await rig.history.removeScans({ sessionId: id });
   await saveTexts(rig, ['new']);
   expect(rig.sessions()).toMatchObject([{ name: null, count: 1 }]);

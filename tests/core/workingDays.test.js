@@ -38,6 +38,8 @@ test('a stocktake of 3,000 items is one session whose exported totals are the tr
     await present({ type: 'ean13', data: code }, 200);
     const quantity = Math.min(random() < 0.15 ? 2 + Math.floor(random() * 4) : 1, 3000 - counted);
     for (let more = 1; more < quantity; more += 1) await rig.scanner.addOne(rig.state().toast);
+    // The toast holds its place for a second after Add one.
+    if (quantity > 1) await rig.wait(SECOND);
     truth[code] = (truth[code] ?? 0) + quantity;
     counted += quantity;
 
@@ -51,8 +53,8 @@ test('a stocktake of 3,000 items is one session whose exported totals are the tr
     if (shelf === 1400) await rig.restart(20 * SECOND).then(continueLast);
   }
 
-  expect([undos, Object.keys(truth).length, rig.state().count]).toEqual([20, 400, 3000]);
-  expect(rig.sessions()).toMatchObject([{ count: 3000 }]);
+  expect([undos, Object.keys(truth).length, rig.state().session.items]).toEqual([20, 400, 3000]);
+  expect(rig.sessions()).toMatchObject([{ items: 3000 }]);
   const totals = await rig.exported(rig.exporter.totalsCsv(rig.sessions()[0].id));
   expect(Object.fromEntries(totals.map(({ text, count }) => [text, Number(count)]))).toEqual(truth);
 });

@@ -41,9 +41,9 @@ export class NativeDatabase {
 }
 
 export class NativeStatement {
-  async runAsync(database, parameters) {
+  async runAsync(database, parameters, blobs, asArray) {
     if (database.beforeRun) await database.beforeRun(this.sql);
-    const values = {};
+    const values = asArray ? [] : {};
     for (const name in parameters) values[name] = asBound(parameters[name]);
     if (!RETURNS_ROWS.test(this.sql)) {
       const { changes, lastInsertRowid } = this.prepared.run(values);

@@ -54,7 +54,7 @@ export async function seedDatabase(path, count, { seed = 1, sessionSize = () => 
     for (const end = Math.min(done + sessionSize(session), count); done < end; done += 1) {
       scannedAt += 4000;
       const scan = { ...nextCode(), id: randomUUID(), scannedAt, locationStatus: 'off' };
-      await store.scans.save(scan, (earlier) => scannedAt - earlier.scannedAt < 10000);
+      await store.scans.save(scan, ({ earlier }) => scannedAt - earlier?.scannedAt < 10000);
     }
     await store.sessions.end(scannedAt);
   }
