@@ -5,16 +5,28 @@ const MINUTE = 60 * SECOND;
 export const READING = {
   debounce: 1500,
   longestFrozenPause: 30 * SECOND,
+  heartbeat: 200,
+  longestBeat: 400,
   sessionIdle: 10 * MINUTE,
   screenAwake: 5 * MINUTE,
 };
 
+export const AIMING = {
+  rivals: 300,
+  nearest: 300,
+  crosshair: 250,
+  // Longer than the 500 ms for which expo-camera drops the events of a code that is held still.
+  away: 600,
+  hint: SECOND,
+};
+
 export const STILLS = { latestStart: 700, timeout: 5 * SECOND };
 
-export const POSITION = { oldestFix: 60 * SECOND, timeout: 5 * SECOND };
+export const POSITION = { freshFix: 5 * SECOND, oldestFix: 60 * SECOND, timeout: 5 * SECOND };
 
 export const TIMEOUTS = {
   cameraStart: 5 * SECOND,
+  lateSightings: SECOND,
   databaseOpen: 15 * SECOND,
   settings: 2 * SECOND,
   deviceCall: 10 * SECOND,

@@ -1,4 +1,5 @@
 // Takes one still at a time for saved scans. No photo is better than the wrong item's.
+import { inSamePlace } from './box';
 import { READING, STILLS } from '../constants/durations';
 import { withTimeout } from '../utils/async';
 import { bestEffort } from '../utils/bestEffort';
@@ -8,21 +9,28 @@ export function createPhotographer({ now, keep }) {
   const waiting = new Map();
   let camera = null;
   let busy = false;
-  // Goes up when another code appears or the camera changes.
+  // Goes up when another code appears or is counted, or the camera changes.
   let scene = 0;
   const sceneLastSeenIn = new WeakMap();
   const isInScene = (read) => sceneLastSeenIn.get(read) === scene;
 
   async function shoot(read, scanId) {
-    const { bounds } = read;
+    const start = { camera, scene, box: read.box, bounds: read.bounds };
     const taking = bestEffort('afterFailure', () => camera.takeStill());
-    try {
-      const still = await withTimeout(() => taking, STILLS.timeout);
-      if (still && isInScene(read)) await withTimeout(() => keep(scanId, still, bounds));
-    } finally {
-      // Also reaches a still that arrives after its deadline.
-      taking.then((still) => bestEffort('release', () => still?.release()));
+    const still = await bestEffort('afterFailure', () => withTimeout(() => taking, STILLS.timeout));
+
+    // Along a shelf the code stays in view, while a neighbour moves to where it was.
+    const moved = start.box && read.box && !inSamePlace(start.box, read.box);
+    const showsItsCode = isInScene(read) && (scene === start.scene || !moved);
+    // A camera that was switched off meanwhile has not failed.
+    if (still ? showsItsCode : camera === start.camera) {
+      await bestEffort('photo', () => {
+        if (!still) throw new Error('The camera gave no still');
+        return withTimeout(() => keep(scanId, still, start.bounds));
+      });
     }
+    // Also reaches a still that arrives after its deadline.
+    taking.then((taken) => bestEffort('release', () => taken?.release()));
   }
 
   function nextInView() {
@@ -40,7 +48,7 @@ export function createPhotographer({ now, keep }) {
     const scanId = waiting.get(read);
     waiting.delete(read);
     busy = true;
-    await bestEffort('photo', () => shoot(read, scanId));
+    await shoot(read, scanId);
     busy = false;
     takeNext();
   }
@@ -52,8 +60,8 @@ export function createPhotographer({ now, keep }) {
       scene += 1;
     },
 
-    noteSighting(read) {
-      if (read.sightings === 1) scene += 1;
+    noteSighting(read, counts) {
+      if (counts || read.firstTurn === read.lastTurn) scene += 1;
       sceneLastSeenIn.set(read, scene);
       if (waiting.has(read)) takeNext();
     },

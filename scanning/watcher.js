@@ -1,38 +1,64 @@
-// Watches the camera: turns its events into reads, and has each accepted read recorded once.
+// Watches the camera: turns its events into reads, and has each aimed read recorded once.
+import { createAim } from './aim';
+import { createHints } from './hints';
+import { createLookingClock } from './lookingClock';
 import { normaliseSighting } from './normalise';
 import { createPhotographer } from './photographer';
 import { createReadTracker } from './readTracker';
+import { bestEffort } from '../utils/bestEffort';
 
 /**
  * `record({ format, rawText, seen })` resolves to the saved scan, or to null if the write failed.
  * `seen` is `{ first, last }` on the steady clock `now`, and `last` moves on while the code stays
- * in view. `keepStill(scanId, still, bounds)` stores a photo.
+ * in view. `hasScan(scanId)` resolves to false once a scan is undone or deleted.
+ * `keepStill(scanId, still, bounds)` stores a photo.
  */
-export function createWatcher({ now, settings, record, keepStill }) {
-  const tracker = createReadTracker(now);
+export function createWatcher({ now, settings, record, hasScan, keepStill }) {
+  const lookingClock = createLookingClock(now);
+  const tracker = createReadTracker(now, lookingClock.now);
+  const judgeAim = createAim();
+  const hints = createHints();
   const photographer = createPhotographer({ now, keep: keepStill });
   const pauses = new Set();
   let camera = null;
+  let view = null;
 
   const isLooking = () => camera !== null && pauses.size === 0;
 
   function updateLooking() {
-    if (isLooking()) tracker.resume();
-    else tracker.pause();
+    lookingClock.setLooking(isLooking());
     photographer.setCamera(isLooking() ? camera : null);
+    hints.clear();
   }
 
-  async function save(read) {
+  async function count(read) {
+    Object.assign(read, { counted: true, scanId: undefined });
+    hints.clear();
     const scan = await record({ ...read.code, seen: read.seen });
-    if (!scan) tracker.forget(read);
-    else if (settings.getState().saveThumbnails) photographer.request(read, scan.id);
+    if (!scan) return tracker.forget(read);
+    read.scanId = scan.id;
+    if (settings.getState().saveThumbnails) photographer.request(read, scan.id);
+  }
+
+  // A neighbour that was read by mistake and undone must count when its own turn comes.
+  async function revisit(read) {
+    if ((await bestEffort('afterFailure', () => hasScan(read.scanId))) === false) {
+      read.counted = false;
+    } else hints.showCounted(read);
   }
 
   return {
+    hints: hints.store,
+
     /** `{ takeStill }` once the camera is ready, and null when it goes off. */
     setCamera(next) {
       camera = next;
       updateLooking();
+    },
+
+    /** The `{ width, height }` of the camera's view, in the units of a sighting's bounds. */
+    setView(next) {
+      view = next;
     },
 
     /** Nothing is read while any reason to pause holds. */
@@ -43,13 +69,26 @@ export function createWatcher({ now, settings, record, keepStill }) {
       updateLooking();
     },
 
-    /** Takes one camera event. For an accepted read, returns the promise of its save. */
+    /** For the camera to call several times a second, so that a blocked JavaScript is noticed. */
+    noteLooking: lookingClock.beat,
+
+    /**
+     * Takes a sighting: one camera event, `{ type, data, raw, bounds }` as expo-camera gives it.
+     * When that counts its read, returns the promise of the save.
+     */
     sight(event) {
-      const code = isLooking() && normaliseSighting(event);
-      if (!code || !settings.getState().formats.includes(code.format)) return undefined;
-      const { read, accepted } = tracker.sight(code, event.bounds);
-      photographer.noteSighting(read);
-      return accepted ? save(read) : undefined;
+      const { formats, aim } = settings.getState();
+      const code = camera && normaliseSighting(event);
+      if (!code || !formats.includes(code.format)) return undefined;
+      if (!isLooking()) return tracker.keepAlive(code);
+
+      const read = tracker.sight(code, event.bounds);
+      const verdict = judgeAim(read, view, aim);
+      const returned = hints.follow(read, verdict);
+      const counts = read.confirmed && !read.counted && ['aimed', 'anywhere'].includes(verdict);
+      photographer.noteSighting(read, counts);
+      if (returned && read.scanId) revisit(read);
+      return counts ? count(read) : undefined;
     },
   };
 }

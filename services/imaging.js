@@ -25,8 +25,8 @@ async function encode(source, { crop, resize }, options) {
   }
 }
 
-export const makeThumbnail = ({ source, photo, view }, bounds) =>
-  encode(source, planThumbnail({ bounds, view, photo, platform: Platform.OS }), {
+export const makeThumbnail = ({ source, photo, view, magnification }, bounds) =>
+  encode(source, planThumbnail({ bounds, view, photo, magnification, platform: Platform.OS }), {
     format: SaveFormat.JPEG,
     compress: THUMBNAIL.quality,
   });

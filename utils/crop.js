@@ -8,7 +8,7 @@ const FLATTEST_SHAPE = 0.5;
 const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
 const isLandscape = ({ width, height }) => width > height;
 
-function codeInPhoto({ bounds, view, photo, platform }) {
+function codeInPhoto({ bounds, view, photo, platform, magnification }) {
   const { x, y } = bounds?.origin ?? {};
   const { width, height } = bounds?.size ?? {};
   if (![x, y, width, height].every(Number.isFinite) || width + height <= 0) return null;
@@ -17,7 +17,7 @@ function codeInPhoto({ bounds, view, photo, platform }) {
   if (platform === 'ios' && isLandscape(photo) !== isLandscape(view)) return null;
 
   // The preview covers the view, so the photo overhangs it equally on two sides.
-  const scale = Math.max(view.width / photo.width, view.height / photo.height);
+  const scale = magnification * Math.max(view.width / photo.width, view.height / photo.height);
   const centreX = photo.width / 2 + (x + width / 2 - view.width / 2) / scale;
   const centreY = photo.height / 2 + (y + height / 2 - view.height / 2) / scale;
   if (centreX < 0 || centreX > photo.width || centreY < 0 || centreY > photo.height) return null;
@@ -27,11 +27,12 @@ function codeInPhoto({ bounds, view, photo, platform }) {
 
 /**
  * Maps `bounds` (view units) to whole pixels inside the photo; the centre square without them.
+ * `magnification` is that of a view which shows the photo enlarged, as the browser's zoom does.
  * `resize` is null when the crop is small enough already.
  */
-export function planThumbnail({ bounds, view, photo, platform }) {
-  const square = Math.min(photo.width, photo.height);
-  const code = codeInPhoto({ bounds, view, photo, platform }) ?? {
+export function planThumbnail({ bounds, view, photo, platform, magnification = 1 }) {
+  const square = Math.min(photo.width, photo.height) / magnification;
+  const code = codeInPhoto({ bounds, view, photo, platform, magnification }) ?? {
     centreX: photo.width / 2,
     centreY: photo.height / 2,
     width: square,

@@ -1,68 +1,53 @@
-// The worker that finds codes in video frames, with zxing-wasm.
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+// The worker that decodes video frames, in the order in which they come.
+import { prepareZXingModule } from 'zxing-wasm/reader';
 
-const TYPES = {
-  QRCode: 'qr',
-  Aztec: 'aztec',
-  DataMatrix: 'datamatrix',
-  PDF417: 'pdf417',
-  EAN13: 'ean13',
-  EAN8: 'ean8',
-  UPCA: 'upc_a',
-  UPCE: 'upc_e',
-  Code128: 'code128',
-  Code39: 'code39',
-  Code93: 'code93',
-  Codabar: 'codabar',
-  ITF: 'itf14',
-};
-const OPTIONS = { formats: Object.keys(TYPES), textMode: 'Plain' };
+import { findCodes } from './findCodes.web';
+
 // The middle of a frame decodes in half the time, and gives more linear codes than the whole.
 const MIDDLE = { short: 480, long: 800 };
-const WHOLE_FRAME_EVERY = 4;
+// Milliseconds between turns of the whole frame, which a large or off-centre code needs.
+const WHOLE_FRAME = { whenUseful: 100, atMost: 400 };
 
 const context = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true });
-let emptyFrames = 0;
+let whole = { at: -Infinity, foundMore: false };
 
-async function codesIn(frame, width, height) {
-  const left = Math.floor((frame.displayWidth - width) / 2);
-  const top = Math.floor((frame.displayHeight - height) / 2);
+/** Decodes the middle `width` by `height` of the frame as it is shown, that is, magnified. */
+function codesIn({ frame, magnification }, width, height) {
+  const [across, down] = [frame.displayWidth * magnification, frame.displayHeight * magnification];
   Object.assign(context.canvas, { width, height });
-  context.drawImage(frame, -left, -top);
-  const results = await readBarcodes(context.getImageData(0, 0, width, height), OPTIONS);
-
-  return results.map(({ format, symbology, text, extra, position }) => {
-    const xs = Object.values(position).map((corner) => corner.x + left);
-    const ys = Object.values(position).map((corner) => corner.y + top);
-    return {
-      // A variant, such as PZN, goes by its family's name.
-      type: TYPES[format] ?? TYPES[symbology],
-      // UPC-E comes expanded; phones give its own 8 digits.
-      data: format === 'UPCE' ? JSON.parse(extra).UPCE : text,
-      box: {
-        left: Math.min(...xs),
-        top: Math.min(...ys),
-        right: Math.max(...xs),
-        bottom: Math.max(...ys),
-      },
-    };
-  });
+  context.drawImage(
+    frame,
+    Math.ceil((width - across) / 2),
+    Math.ceil((height - down) / 2),
+    across,
+    down,
+  );
+  return findCodes(context.getImageData(0, 0, width, height));
 }
 
-async function decode({ frame, idle }) {
-  const { displayWidth: width, displayHeight: height } = frame;
+async function decode(job) {
+  const { displayWidth: width, displayHeight: height } = job.frame;
   const [across, down] = width > height ? [MIDDLE.long, MIDDLE.short] : [MIDDLE.short, MIDDLE.long];
+  const codes = await codesIn(job, Math.min(width, across), Math.min(height, down));
+
+  const useful = job.idle && (codes.length === 0 || whole.foundMore);
+  const wait = useful ? WHOLE_FRAME.whenUseful : WHOLE_FRAME.atMost;
+  if (performance.now() - whole.at < wait) return codes;
+  // One frame gives one sighting of a code, or a misread would confirm itself.
+  const more = (await codesIn(job, width, height)).filter(
+    ({ type, data }) => !codes.some((code) => code.type === type && code.data === data),
+  );
+  whole = { at: performance.now(), foundMore: more.length > 0 };
+  return [...codes, ...more];
+}
+
+async function answer(job) {
   try {
-    const codes = await codesIn(frame, Math.min(width, across), Math.min(height, down));
-    emptyFrames = codes.length > 0 ? 0 : emptyFrames + 1;
-    // A large or off-centre code needs the whole frame, which gets a turn when there is time.
-    if (!idle || emptyFrames < WHOLE_FRAME_EVERY) return { codes };
-    emptyFrames = 0;
-    return { codes: await codesIn(frame, width, height) };
+    self.postMessage({ codes: await decode(job) });
   } catch {
-    return { failed: true };
+    self.postMessage({ failed: true });
   } finally {
-    frame.close();
+    job.frame.close();
   }
 }
 
@@ -75,5 +60,5 @@ self.onmessage = ({ data }) => {
     });
     return;
   }
-  previous = previous.then(async () => self.postMessage(await decode(data)));
+  previous = previous.then(() => answer(data));
 };

@@ -4,7 +4,7 @@ import wasmAddress from 'zxing-wasm/reader/zxing_reader.wasm';
 import { bestEffort } from '../../utils/bestEffort';
 
 // A short queue, so that one slow frame does not cost the next ones.
-const MOST_IN_FLIGHT = 3;
+const MOST_IN_FLIGHT = 6;
 
 const worker = new Worker(new URL('./decoder.web', window.location.href));
 worker.postMessage({ wasmAddress });
@@ -13,28 +13,31 @@ worker.postMessage({ wasmAddress });
 const waiting = [];
 worker.addEventListener('message', ({ data }) => waiting.shift()(data));
 
-const decode = (frame) =>
+const decode = (frame, magnification) =>
   new Promise((resolve) => {
     waiting.push(resolve);
-    worker.postMessage({ frame, idle: waiting.length === 1 }, [frame]);
+    worker.postMessage({ frame, magnification, idle: waiting.length === 1 }, [frame]);
   });
 
-function boundsInView({ left, top, right, bottom }, video) {
-  const { videoWidth, videoHeight, clientWidth, clientHeight } = video;
-  const scale = Math.max(clientWidth / videoWidth, clientHeight / videoHeight);
+function boundsInView({ left, top, right, bottom }, { view, photo }) {
+  const scale = Math.max(view.width / photo.width, view.height / photo.height);
   return {
-    origin: {
-      x: clientWidth / 2 + (left - videoWidth / 2) * scale,
-      y: clientHeight / 2 + (top - videoHeight / 2) * scale,
-    },
+    origin: { x: view.width / 2 + left * scale, y: view.height / 2 + top * scale },
     size: { width: (right - left) * scale, height: (bottom - top) * scale },
   };
 }
 
-export function readFrames(video, { onSighting, onReady, onFault }) {
+/** `geometry()` gives the sizes of the `view` and of a frame (`photo`), and the `magnification`. */
+export function readFrames(video, geometry, { onLooking, onSighting, onReady, onFault }) {
   let stopped = false;
   let ready = false;
   let awaitingFrame = [];
+
+  // Frames still with the worker are dropped, so that none can pass for a working camera.
+  function fail() {
+    if (!stopped) onFault();
+    stopped = true;
+  }
 
   async function readFrame() {
     if (stopped) return;
@@ -46,18 +49,18 @@ export function readFrames(video, { onSighting, onReady, onFault }) {
     if (!frame) return;
     const listeners = awaitingFrame;
     awaitingFrame = [];
-    const { codes, failed } = await decode(frame);
+    const { codes, failed } = await decode(frame, geometry().magnification);
+    if (failed) fail();
     if (stopped) return;
-    if (failed) {
-      onFault();
-      return;
-    }
     if (!ready) {
       ready = true;
-      video.srcObject.getVideoTracks()[0].addEventListener('ended', onFault);
+      video.srcObject.getVideoTracks()[0].addEventListener('ended', fail);
       onReady();
     }
-    for (const { box, ...code } of codes) onSighting({ ...code, bounds: boundsInView(box, video) });
+    onLooking();
+    for (const { box, ...code } of codes) {
+      onSighting({ ...code, bounds: boundsInView(box, geometry()) });
+    }
     listeners.forEach((listener) => listener());
   }
   video.requestVideoFrameCallback(readFrame);

@@ -13,14 +13,20 @@ function WhileReady() {
   return null;
 }
 
-export default function CameraStage({ torch, onRetry, children }) {
+export default function CameraStage({ torch, zoom = 0, onRetry, children }) {
   const { status, cameraRef, handlers } = useCameraStatus();
   const formats = useSetting('formats');
   const ready = status === 'ready';
 
   return (
     <>
-      <Viewfinder ref={cameraRef} formats={formats} torch={torch && ready} {...handlers} />
+      <Viewfinder
+        ref={cameraRef}
+        formats={formats}
+        torch={torch && ready}
+        zoom={zoom}
+        {...handlers}
+      />
       {ready && <WhileReady />}
       {status === 'unavailable' ? (
         <CameraMessage

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { TIMEOUTS } from '../../constants/durations';
 import { useCore } from '../../contexts/CoreContext';
+import { deviceClock } from '../../services/clock';
 
 /** `status` is 'starting', 'ready' or 'unavailable'. The handlers never change. */
 export function useCameraStatus() {
@@ -10,6 +11,7 @@ export function useCameraStatus() {
   const [status, setStatus] = useState('starting');
   const cameraRef = useRef(null);
   const linked = useRef(false);
+  const faultAt = useRef(-Infinity);
 
   useEffect(() => {
     // Android reports no error for a camera that another app holds. It just never gets ready.
@@ -32,11 +34,19 @@ export function useCameraStatus() {
       setStatus(ready ? 'ready' : 'unavailable');
     }
     return {
+      onView: scanner.setView,
+      onLooking: scanner.noteLooking,
       onReady: () => link(true),
-      onFault: () => link(false),
+      onFault() {
+        faultAt.current = deviceClock.monotonic();
+        link(false);
+      },
       onSighting(event) {
-        // A sighting proves that the camera works, whatever it has reported.
-        if (!linked.current) link(true);
+        // iOS reports faults that it then recovers from. A sighting proves that the camera works,
+        // unless it can be from a frame before the fault.
+        if (!linked.current && deviceClock.monotonic() - faultAt.current > TIMEOUTS.lateSightings) {
+          link(true);
+        }
         scanner.sight(event);
       },
     };
