@@ -2,6 +2,7 @@
 import { Stack } from 'expo-router';
 
 import AppProviders from '../components/root/AppProviders';
+import { withErrorBoundary } from '../components/ui/ErrorBoundary';
 
 // A screen opened by a link still has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -12,7 +13,7 @@ const VIEWER = { animation: 'fade', gestureEnabled: false };
 export default function StackLayout() {
   return (
     <AppProviders>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenLayout={withErrorBoundary} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="scan/[id]/photo" options={VIEWER} />
         <Stack.Screen name="code/[id]/image" options={VIEWER} />

@@ -5,7 +5,9 @@ export const MAX_LENGTH = {
   name: 100,
   ssid: 32,
   toastText: 60,
-  rowText: 300,
+  rowText: 100,
+  // No field takes more at once, in UTF-16 units. The longest scan fits.
+  paste: 20000,
   // Android passes shared text through a 1 MB buffer, and fails past it.
   sharedText: 100000,
 };

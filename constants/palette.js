@@ -3,6 +3,7 @@ const shared = {
   filled: '#0066D6',
   onFilled: '#FFFFFF',
   amber: '#FF9F0A',
+  red: '#D70015',
   onAmber: '#000000',
   switchOn: '#34C759',
   scrim: 'rgba(0, 0, 0, 0.5)',

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { t } from '../locales';
 import { explain } from '../services/failures';
-import { Cancelled } from '../utils/errors';
+import { Cancelled, stopIfAborted } from '../utils/errors';
 
 export function createPrompts() {
   const state = createStore(() => ({ dialogs: [], notice: null, tasks: [], progress: null }));
@@ -15,8 +15,8 @@ export function createPrompts() {
   let lastTask = Promise.resolve();
 
   /**
-   * Shows `{ title, message, content, input, choices, dismissLabel, swapped, lasting }`. Resolves
-   * to the chosen `value` (the text, with an `input`), or to undefined when dismissed.
+   * Shows a dialog of `{ title, message, content, choices, dismissLabel, lasting }`. Resolves to
+   * the chosen `value`, or to undefined when dismissed.
    */
   const show = (description) =>
     new Promise((resolve) => {
@@ -33,8 +33,10 @@ export function createPrompts() {
       add('dialogs', dialog);
     });
 
-  const alert = (title, message) =>
-    show({ title, message, dismissLabel: t('common.ok'), lasting: true });
+  const openSheet = (description) => show({ ...description, sheet: true });
+
+  const alert = (title, message, error) =>
+    show({ title, message, error, dismissLabel: t('common.ok'), lasting: true });
 
   /** Runs `work`, and tells the user under `failure` if it throws. Resolves to whether it worked. */
   async function report(failure, work) {
@@ -42,7 +44,7 @@ export function createPrompts() {
       await work();
       return true;
     } catch (error) {
-      if (!(error instanceof Cancelled)) alert(failure, explain(error));
+      if (!(error instanceof Cancelled)) alert(failure, explain(error), error);
       return false;
     }
   }
@@ -52,6 +54,17 @@ export function createPrompts() {
     show,
     alert,
     report,
+
+    /**
+     * A bottom sheet of `{ title, message }` over `render(close)`, or over a menu of `items`: rows of
+     * `{ label, hint, icon, value, checked, destructive }`. Resolves to the value that closed it.
+     * With `typing`, a tap beside it does not.
+     */
+    openSheet,
+    openMenu: openSheet,
+
+    /** Resolves to the text, after `save(text)` if that is given. See TextPrompt for the rest. */
+    askText: ({ title, message, ...input }) => openSheet({ title, message, input }),
 
     /** A question belongs to its screen, and goes with it. A `lasting` message stays. */
     dropQuestions: () =>
@@ -67,20 +80,21 @@ export function createPrompts() {
     },
 
     /**
-     * Like `report`, for long work, which tells `onProgress` its `{ done, total }`, or 'finished'.
+     * Like `report`, for long work, `work(onProgress, signal)`. Progress is `{ done, total }` or
+     * 'finished'; after Cancel, reporting it throws and the signal is aborted.
      * Tasks run one at a time, so that a deletion cannot thin out an export. A second tap on the
      * same `key` is dropped.
      */
     async runTask({ key, label, failure, blocking, cancellable }, work) {
       if (state.getState().tasks.some((other) => other.key === key)) return false;
-      let cancelled = false;
-      const task = { key, label, blocking, cancel: cancellable && (() => (cancelled = true)) };
+      const control = new AbortController();
+      const task = { key, label, blocking, cancel: cancellable && (() => control.abort()) };
       function onProgress(progress) {
-        if (cancelled) throw new Cancelled();
+        stopIfAborted(control.signal);
         state.setState({ progress });
       }
       add('tasks', task);
-      const running = lastTask.then(() => report(failure, () => work(onProgress)));
+      const running = lastTask.then(() => report(failure, () => work(onProgress, control.signal)));
       lastTask = running.then(() => {
         state.setState({ progress: null });
         drop('tasks', task);

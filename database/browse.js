@@ -1,11 +1,11 @@
 // What History reads: scans by session, newest first, under a search. Each turn of the queue looks
 // at a fixed number of scans, so that a search with no match holds up no save.
+import { entryColumn } from './matching';
+import { holdsTerms } from './searching';
 import { MAX_LENGTH } from '../constants/limits';
 import { stopIfAborted } from '../utils/errors';
 import { isFolded, UNFOLDED } from '../utils/folding';
 import { searchTerms } from '../utils/searchKey';
-import { entryColumn } from './matching';
-import { holdsTerms } from './searching';
 
 const PAGE_SIZE = 60;
 const EXAMINED = 2000;

@@ -1,10 +1,10 @@
 // Finding scans by their current text, in short turns of the queue.
-import { stopIfAborted } from '../utils/errors';
-import { matchKeys } from '../utils/matchKeys';
-import { searchTerms } from '../utils/searchKey';
 import { scopeValues, sessionsOf } from './batches';
 import { entryIdSql } from './matching';
 import { holdsTerms } from './searching';
+import { stopIfAborted } from '../utils/errors';
+import { matchKeys } from '../utils/matchKeys';
+import { searchTerms } from '../utils/searchKey';
 
 const CHUNK = 500;
 const EXAMINED = 2000;

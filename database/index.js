@@ -1,5 +1,4 @@
 // Opens the store on a connection. A database that will not open is left as it is.
-import { bestEffort } from '../utils/bestEffort';
 import { createBatchStore } from './batches';
 import { createBrowseStore } from './browse';
 import { createTextStore } from './byText';
@@ -13,6 +12,7 @@ import { prepareDatabase } from './migrations';
 import { createQueue } from './queue';
 import { createScanStore } from './scans';
 import { createSessionStore } from './sessions';
+import { bestEffort } from '../utils/bestEffort';
 
 export { NewerDatabaseError } from './migrations';
 

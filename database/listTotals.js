@@ -1,7 +1,7 @@
 // What has been counted against a list, in short turns of the queue.
+import { holdsTerms } from './searching';
 import { stopIfAborted } from '../utils/errors';
 import { searchTerms } from '../utils/searchKey';
-import { holdsTerms } from './searching';
 
 const EXAMINED = 1000;
 

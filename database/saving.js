@@ -1,8 +1,8 @@
 // Saving a scan. It takes a fixed number of index look-ups, whatever the size of history or list.
-import { FORMAT_NAMES, TYPED } from '../constants/formats';
 import { entryIdSql } from './matching';
 import { derivedColumns, seqAfter } from './scanRows';
 import { NEXT_OPEN_ORDER } from './sessions';
+import { FORMAT_NAMES, TYPED } from '../constants/formats';
 
 const LATEST_WITH_TEXT = 'SELECT max(seq) FROM scans WHERE matchKey = $matchKey AND text = $text';
 

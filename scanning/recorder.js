@@ -1,6 +1,6 @@
 // Records a code, from the camera or typed: one write, then its place when that arrives.
-import { bestEffort } from '../utils/bestEffort';
 import { createDuplicateJudge, outcomeOf } from './duplicates';
+import { bestEffort } from '../utils/bestEffort';
 
 /** `locate(onPlace)` finds where the phone is. `onPlace(scanId, place)` follows each stored place. */
 export function createRecorder({ store, clock, now, newId, locate, onPlace }) {

@@ -1,9 +1,6 @@
 // The core job. The watcher or a typed code calls `record`; the toast and the counter follow it.
 import { createStore } from 'zustand/vanilla';
 
-import { READING } from '../constants/durations';
-import { TYPED } from '../constants/formats';
-import { bestEffort } from '../utils/bestEffort';
 import { createCorrections } from './corrections';
 import { createLocator } from './locator';
 import { createRecorder } from './recorder';
@@ -11,6 +8,9 @@ import { createSteadyClock } from './steadyClock';
 import { createToast } from './toast';
 import { resolveTypedCode } from './typedCode';
 import { createWatcher } from './watcher';
+import { READING } from '../constants/durations';
+import { TYPED } from '../constants/formats';
+import { bestEffort } from '../utils/bestEffort';
 
 export async function startScanner({ store, settings, devices, history, clock, newId }) {
   const state = createStore(() => ({

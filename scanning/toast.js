@@ -1,6 +1,6 @@
 // Which scan the toast shows, and for how long. Scans are saved whatever it shows.
-import { TOAST } from '../constants/durations';
 import { isWarning } from './duplicates';
+import { TOAST } from '../constants/durations';
 
 /** Keeps `toast` (a scan, or null) and `toastFresh` in the scanner's `state`. */
 export function createToast(state) {

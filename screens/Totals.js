@@ -19,8 +19,8 @@ import { useRouteId } from '../hooks/useRouteId';
 import { useScanBatches } from '../hooks/useScanBatches';
 import { t } from '../locales';
 import { scanCount, sessionTitle } from '../utils/sessionText';
-import { excerpt } from '../utils/text';
 import { exactTime } from '../utils/times';
+import { excerpt } from '../utils/visibleText';
 
 function TotalRow({ total, startedAt }) {
   const times = {

@@ -5,9 +5,6 @@ const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
 const HIDDEN_CONTROL = /[\x00-\x08\x0B\x0C\x0E-\x1F]/g;
 const CONTROL_PICTURE = /[\u2401-\u241F]/g;
 const FIRST_PICTURE = 0x2400;
-// Hermes has no Intl.Segmenter. This keeps flags, joined emoji and accents whole.
-const CHARACTER =
-  /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D[^])*/gu;
 
 /**
  * Text that every SQLite binding gives back unchanged. Some cut it at NUL or drop a leading
@@ -51,15 +48,4 @@ export function trimInvisible(text) {
   while (start < end && isInvisible(start)) start += 1;
   while (end > start && isInvisible(end - 1)) end -= 1;
   return text.slice(start, end);
-}
-
-/** The first `limit` characters on one line, with an ellipsis if there are more. */
-export function excerpt(text, limit) {
-  const line = onOneLine(text);
-  if (line.length <= limit) return line;
-  let characters = 0;
-  for (const match of line.matchAll(CHARACTER)) {
-    if (characters++ === limit) return `${line.slice(0, match.index)}…`;
-  }
-  return line;
 }

@@ -2,6 +2,7 @@
 import { Tabs } from 'expo-router';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { withErrorBoundary } from '../../components/ui/ErrorBoundary';
 import Icon from '../../components/ui/Icon';
 import { TAB_BAR_HEIGHT } from '../../constants/metrics';
 import { TYPE } from '../../constants/typography';
@@ -20,6 +21,7 @@ export default function BottomTabs() {
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
   return (
     <Tabs
+      screenLayout={withErrorBoundary}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: accent,

@@ -10,16 +10,18 @@ import { nameProblem } from '../../utils/validation';
 
 export function useSessionMenu() {
   const { store, scanner } = useCore();
-  const { show, confirm, report } = usePrompts();
+  const { openMenu: showMenu, askText, confirm, report } = usePrompts();
   const batches = useScanBatches();
 
   async function rename({ id, name }) {
-    const newName = await show({
+    const newName = await askText({
       title: t('session.rename'),
-      input: { label: t('session.name'), initial: name ?? '', problem: nameProblem },
+      label: t('session.name'),
+      initial: name ?? '',
+      problem: nameProblem,
     });
     if (newName === undefined) return;
-    await report(t('errors.save'), () => store.sessions.rename(id, newName));
+    await report(t('errors.save'), () => store.sessions.rename(id, newName, Date.now()));
   }
 
   const resume = ({ id }) =>
@@ -36,13 +38,18 @@ export function useSessionMenu() {
     if (sure) batches.remove({ sessionId: session.id });
   }
 
-  const choice = (key, icon, value, tone) => ({ label: t(key), icon, value, tone });
+  const choice = (key, icon, value, tone) => ({
+    label: t(key),
+    icon,
+    value,
+    destructive: Boolean(tone),
+  });
 
   return async function openMenu(session) {
-    const action = await show({
+    const action = await showMenu({
       title: sessionTitle(session),
       message: `${sessionSpan(session)} · ${scanCount(session.count)}`,
-      choices: [
+      items: [
         session.endedAt !== null && choice('session.resume', 'play-outline', resume),
         choice('session.totals', 'calculator-outline', ({ id }) =>
           router.navigate(`/totals/${id}`),

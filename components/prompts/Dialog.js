@@ -1,93 +1,48 @@
-// A question or message in a card over the screen.
-import { useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+// A question or a message, in a card in the middle of the screen.
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import Overlay from './Overlay';
 import { RADIUS, SPACE } from '../../constants/metrics';
-import { usePalette } from '../../contexts/PaletteContext';
 import { t } from '../../locales';
+import RescueButton from '../storage/RescueButton';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
-import TextField from '../ui/TextField';
+import ButtonRow from '../ui/ButtonRow';
 
-function Entry({ input, onDone }) {
-  const [text, setText] = useState(input.initial);
-  const problem = input.problem(text);
-  const submit = () => !problem && onDone(text);
-  return (
-    <>
-      <TextField
-        label={input.label}
-        value={text}
-        problem={problem}
-        autoFocus
-        returnKeyType="done"
-        onChangeText={setText}
-        onSubmitEditing={submit}
-      />
-      <Button label={t('common.save')} look="filled" onPress={submit} />
-    </>
-  );
-}
-
-export default function Dialog({ dialog }) {
-  const { title, message, content, input, choices = [], dismissLabel, swapped, close } = dialog;
-  const palette = usePalette();
+export default function Dialog({ dialog, hidden }) {
+  const { title, message, content, error, choices = [], dismissLabel, close } = dialog;
   const { top, bottom } = useSafeAreaInsets();
   const margins = { marginTop: top + SPACE.md, marginBottom: bottom + SPACE.md };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.scrim, { backgroundColor: palette.scrim }]}
+    <Overlay
+      label={title}
+      hidden={hidden}
+      onEscape={() => close()}
+      place="center"
+      style={[styles.card, margins]}
     >
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={() => close()}
-        style={[
-          styles.card,
-          margins,
-          { backgroundColor: palette.card, borderColor: palette.border },
-        ]}
-      >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
-          <View style={styles.texts}>
-            <AppText variant="heading" role="heading">
-              {title}
-            </AppText>
-            {message && <AppText tone="muted">{message}</AppText>}
-            {content}
-          </View>
-          {input && <Entry input={input} onDone={close} />}
-          <View style={[styles.buttons, swapped && styles.swapped]}>
-            {choices.map(({ value, ...button }) => (
-              <Button key={button.label} {...button} onPress={() => close(value)} />
-            ))}
-            <Button
-              label={dismissLabel ?? t('common.cancel')}
-              tone="text"
-              onPress={() => close()}
-            />
-          </View>
-        </ScrollView>
-      </View>
-    </KeyboardAvoidingView>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
+        <AppText variant="heading" role="heading">
+          {title}
+        </AppText>
+        {message && <AppText tone="muted">{message}</AppText>}
+        {content}
+        <RescueButton error={error} />
+        <ButtonRow style={styles.buttons}>
+          <Button label={dismissLabel ?? t('common.cancel')} look="grey" onPress={() => close()} />
+          {choices.map(({ value, ...button }) => (
+            <Button key={button.label} look="filled" {...button} onPress={() => close(value)} />
+          ))}
+        </ButtonRow>
+      </ScrollView>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.xl,
-  },
-  card: { flexShrink: 1, width: '100%', maxWidth: 360, borderRadius: RADIUS.pill, borderWidth: 1 },
+  card: { width: '90%', maxWidth: 360, borderRadius: RADIUS.pill },
   column: { padding: SPACE.xl, gap: SPACE.sm },
-  buttons: { gap: SPACE.sm },
-  swapped: { flexDirection: 'column-reverse' },
-  texts: { gap: SPACE.sm, marginBottom: SPACE.sm },
+  buttons: { marginTop: SPACE.sm },
 });

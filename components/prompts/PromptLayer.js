@@ -1,5 +1,5 @@
-// Lays dialogs, notices and progress over the screens. It is not a native modal, because iOS
-// cannot present the share sheet while one is closing.
+// Lays dialogs, sheets, notices and progress over the screens. It is not a native modal, because
+// iOS cannot present the share sheet while one is closing.
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,22 +7,41 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import Dialog from './Dialog';
+import Sheet from './Sheet';
 import { Snackbar, TaskProgress } from './Snackbars';
-import { SPACE, TAB_BAR_HEIGHT } from '../../constants/metrics';
+import { SPACE, TAB_BAR_HEIGHT, TARGET } from '../../constants/metrics';
+import { useCore } from '../../contexts/CoreContext';
 import { usePrompts } from '../../contexts/PromptContext';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 
+const isCovered = ({ dialogs, tasks }) => dialogs.length > 0 || tasks.some((task) => task.blocking);
+
 export default function PromptLayer({ children }) {
+  const { scanner } = useCore();
   const { state, dropQuestions } = usePrompts();
-  const { dialogs, notice, tasks, progress } = useStore(state);
-  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + SPACE.md;
-  const dialog = dialogs.at(-1);
-  const covered = Boolean(dialog) || tasks.some((task) => task.blocking);
+  const dialogs = useStore(state, (now) => now.dialogs);
+  const notice = useStore(state, (now) => now.notice);
+  const task = useStore(state, (now) => now.tasks[0]);
+  const covered = useStore(state, isCovered);
+  const insets = useSafeAreaInsets();
 
   const pathname = usePathname();
   useEffect(() => dropQuestions, [pathname, dropQuestions]);
 
-  useAndroidBack(covered, dialog?.close);
+  // Straight from the store, so that no code is read between opening a sheet and drawing it.
+  useEffect(() => {
+    const update = (now) => scanner.setPaused('covered', isCovered(now));
+    update(state.getState());
+    return state.subscribe(update);
+  }, [scanner, state]);
+
+  useAndroidBack(covered, dialogs.at(-1)?.close);
+
+  // On Scan, the toast has the bottom of the screen.
+  const snackbarPlace =
+    pathname === '/'
+      ? { top: insets.top + TARGET + SPACE.xl }
+      : { bottom: insets.bottom + TAB_BAR_HEIGHT + SPACE.md };
 
   return (
     <>
@@ -34,11 +53,14 @@ export default function PromptLayer({ children }) {
       >
         {children}
       </View>
-      <View style={[styles.snackbars, { bottom }]}>
+      {dialogs.map((dialog) => {
+        const Panel = dialog.sheet ? Sheet : Dialog;
+        return <Panel key={dialog.key} dialog={dialog} hidden={dialog !== dialogs.at(-1)} />;
+      })}
+      <View style={[styles.snackbars, snackbarPlace]}>
         {notice && <Snackbar notice={notice} />}
-        {tasks[0]?.label && <TaskProgress task={tasks[0]} progress={progress} />}
+        {task?.label && <TaskProgress task={task} />}
       </View>
-      {dialog && <Dialog key={dialog.key} dialog={dialog} />}
     </>
   );
 }

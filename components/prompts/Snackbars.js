@@ -1,35 +1,42 @@
-// The strips above the tab bar: a passing notice, and the progress of a long task.
-import { ActivityIndicator, StyleSheet } from 'react-native';
+// The bars above the tab bar: a passing notice, and the progress of a long task.
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { DISPLAY } from '../../constants/durations';
 import { RADIUS, SHADOW, SPACE } from '../../constants/metrics';
 import { PALETTES } from '../../constants/palette';
+import { usePrompts } from '../../contexts/PromptContext';
 import { useChangedWithin } from '../../hooks/useChangedWithin';
 import { t } from '../../locales';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Row from '../ui/Row';
 
-function Bar({ text, start, end, style }) {
+// Long enough to read, however long the text.
+const MS_PER_CHARACTER = 70;
+
+function Bar({ text, start, end }) {
   return (
-    <Row role="status" style={[styles.strip, style]}>
-      {start}
-      <AppText variant="chip" tone="onGlass" style={styles.text}>
-        {text}
-      </AppText>
-      {end}
-    </Row>
+    <View style={{ pointerEvents: end ? 'auto' : 'none' }}>
+      <Row role="status" style={styles.bar}>
+        {start}
+        <AppText variant="chip" tone="onGlass" style={styles.text}>
+          {text}
+        </AppText>
+        {end}
+      </Row>
+    </View>
   );
 }
 
 export function Snackbar({ notice }) {
-  return (
-    useChangedWithin(notice, DISPLAY.notice) && <Bar text={notice.text} style={styles.passive} />
-  );
+  const duration = Math.max(DISPLAY.notice, notice.text.length * MS_PER_CHARACTER);
+  return useChangedWithin(notice, duration) && <Bar text={notice.text} />;
 }
 
 /** Shows only once the task has proved long. */
-export function TaskProgress({ task, progress }) {
+export function TaskProgress({ task }) {
+  const progress = useStore(usePrompts().state, (state) => state.progress);
   if (useChangedWithin(task, DISPLAY.progressDelay) || progress === 'finished') return null;
   return (
     <Bar
@@ -45,13 +52,12 @@ export function TaskProgress({ task, progress }) {
 }
 
 const styles = StyleSheet.create({
-  strip: {
+  bar: {
     minHeight: 48,
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.row,
     backgroundColor: PALETTES.dark.border,
     boxShadow: SHADOW.toast,
   },
-  passive: { pointerEvents: 'none' },
   text: { flex: 1, paddingVertical: SPACE.md },
 });

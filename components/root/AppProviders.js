@@ -23,6 +23,7 @@ import QrRenderer from '../create/QrRenderer';
 import FailureAlerts from '../prompts/FailureAlerts';
 import PromptLayer from '../prompts/PromptLayer';
 import StartupStatus from '../storage/StartupStatus';
+import DoubleTapGuard from '../ui/DoubleTapGuard';
 
 preventAutoHideAsync();
 
@@ -78,11 +79,12 @@ export default function AppProviders({ children }) {
           </CoreProvider>
         </PaletteProvider>
       </SettingsProvider>
+      <DoubleTapGuard />
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, overflow: 'hidden' },
   column: { flex: 1, width: '100%', maxWidth: MAX_PAGE_WIDTH, alignSelf: 'center' },
 });

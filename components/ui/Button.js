@@ -1,4 +1,4 @@
-// A labelled button: tinted (the default), filled, or plain text.
+// A labelled button: tinted (the default), filled for the main action, grey, or plain text.
 import { StyleSheet } from 'react-native';
 
 import AppText from './AppText';
@@ -24,10 +24,11 @@ export default function Button({
       backgroundColor: palette[tone] + TINT.fill,
       borderColor: palette[tone] + TINT.border,
     },
-    filled: { backgroundColor: palette.filled },
+    filled: { backgroundColor: tone === 'danger' ? palette.red : palette.filled },
+    grey: { backgroundColor: palette.field },
     plain: styles.plain,
   }[look];
-  const ink = look === 'filled' ? 'onFilled' : tone;
+  const ink = { filled: 'onFilled', grey: 'text' }[look] ?? tone;
   return (
     <Touchable aria-label={label} style={[styles.button, surface, style]} {...props}>
       {icon && <Icon name={icon} tone={ink} />}

@@ -7,17 +7,21 @@ import { SPACE } from '../../constants/metrics';
 import { usePalette } from '../../contexts/PaletteContext';
 import { t } from '../../locales';
 import { explain } from '../../services/failures';
+import RescueButton from '../storage/RescueButton';
+
+export function LoadError({ error, onRetry }) {
+  return (
+    <EmptyState icon="alert-circle-outline" title={t('errors.load')} hint={explain(error)}>
+      <RescueButton error={error} />
+      <Button label={t('common.retry')} look="plain" onPress={() => onRetry()} />
+    </EmptyState>
+  );
+}
 
 export default function QueryState({ query: { data, error, refetch }, missing, children }) {
   const palette = usePalette();
   if (data) return children(data);
-  if (error) {
-    return (
-      <EmptyState icon="alert-circle-outline" title={t('errors.load')} hint={explain(error)}>
-        <Button label={t('common.retry')} onPress={() => refetch()} />
-      </EmptyState>
-    );
-  }
+  if (error) return <LoadError error={error} onRetry={refetch} />;
   if (data === null) {
     return <EmptyState icon="help-circle-outline" title={missing} hint={t('missing.hint')} />;
   }
@@ -26,4 +30,4 @@ export default function QueryState({ query: { data, error, refetch }, missing, c
   );
 }
 
-const styles = StyleSheet.create({ wait: { padding: 2 * SPACE.xl } });
+const styles = StyleSheet.create({ wait: { flexGrow: 1, padding: 2 * SPACE.xl } });

@@ -1,7 +1,7 @@
 // A tappable list row: a small picture, a title, and lines of detail.
 import { StyleSheet, View } from 'react-native';
 
-import AppText from './AppText';
+import CodeText from './CodeText';
 import StoredImage from './StoredImage';
 import Touchable from './Touchable';
 import { RADIUS, SHADOW, SPACE } from '../../constants/metrics';
@@ -12,9 +12,7 @@ export default function RowCard({ title, imagePath, icon, end, children, ...prop
     <Touchable style={[styles.row, { backgroundColor: usePalette().card }]} {...props}>
       <StoredImage path={imagePath} icon={icon} style={styles.image} />
       <View style={styles.texts}>
-        <AppText variant="strong" numberOfLines={1}>
-          {title}
-        </AppText>
+        <CodeText text={title} />
         {children}
       </View>
       {end}

@@ -4,6 +4,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import AppText from './AppText';
 import ErrorText from './ErrorText';
+import Row from './Row';
+import { usePasteLimit } from './usePasteLimit';
+import { MAX_LENGTH } from '../../constants/limits';
 import { RADIUS, SPACE, TARGET } from '../../constants/metrics';
 import { TEXT_SCALE, TYPE } from '../../constants/typography';
 import { usePalette } from '../../contexts/PaletteContext';
@@ -28,9 +31,25 @@ const INPUTS = {
   multiline: { ...AS_TYPED, multiline: true },
 };
 
-/** Each new `focusRequest` focuses the input, which also scrolls it into view. */
-export default function TextField({ label, input = 'plain', problem, focusRequest, ...props }) {
+/**
+ * Each new `focusRequest` focuses the input, which also scrolls it into view. `limit` is the length
+ * that a refused paste is told, under `limitTitle`. `end` stands beside the input.
+ */
+export default function TextField({
+  label,
+  input = 'plain',
+  problem,
+  hint,
+  limit = MAX_LENGTH.name,
+  limitTitle,
+  focusRequest,
+  end,
+  onChangeText,
+  ...props
+}) {
   const palette = usePalette();
+  const paste = usePasteLimit(limit, onChangeText);
+  const invalid = Boolean(problem || paste.refusal);
   const inputRef = useRef(null);
   useEffect(() => {
     if (focusRequest) inputRef.current.focus();
@@ -41,24 +60,35 @@ export default function TextField({ label, input = 'plain', problem, focusReques
       <AppText variant="label" tone="muted">
         {label}
       </AppText>
-      <TextInput
-        ref={inputRef}
-        aria-label={label}
-        aria-invalid={Boolean(problem)}
-        maxFontSizeMultiplier={TEXT_SCALE.page}
-        style={[
-          styles.input,
-          INPUTS[input].multiline && styles.multiline,
-          {
-            color: palette.text,
-            backgroundColor: palette.card,
-            borderColor: problem ? palette.danger : palette.outline,
-          },
-        ]}
-        {...INPUTS[input]}
-        {...props}
-      />
-      <ErrorText message={problem} />
+      <Row>
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          aria-invalid={invalid}
+          accessibilityHint={problem || hint}
+          onChangeText={paste.onChangeText}
+          maxFontSizeMultiplier={TEXT_SCALE.page}
+          style={[
+            styles.input,
+            INPUTS[input].multiline && styles.multiline,
+            {
+              color: palette.text,
+              backgroundColor: palette.card,
+              borderColor: invalid ? palette.danger : palette.outline,
+            },
+          ]}
+          {...INPUTS[input]}
+          {...props}
+        />
+        {end}
+      </Row>
+      <ErrorText message={paste.refusal ? limitTitle : problem} />
+      <ErrorText message={paste.refusal} />
+      {hint && (
+        <AppText variant="caption" tone="muted">
+          {hint}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -67,6 +97,8 @@ const styles = StyleSheet.create({
   field: { gap: SPACE.sm },
   input: {
     ...TYPE.input,
+    flex: 1,
+    minWidth: 0,
     minHeight: TARGET,
     padding: SPACE.md,
     borderWidth: 1.5,

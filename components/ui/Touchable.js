@@ -1,12 +1,15 @@
 // Anything that can be tapped: it is at least a thumb wide and high, and dims when pressed.
 import { Pressable, StyleSheet } from 'react-native';
 
+import { isSecondTap } from './DoubleTapGuard';
 import { TARGET } from '../../constants/metrics';
 
-export default function Touchable({ role = 'button', style, ...props }) {
+/** A `repeatable` one takes every tap, however quick. */
+export default function Touchable({ role = 'button', repeatable, onPress, style, ...props }) {
   return (
     <Pressable
       role={role}
+      onPress={(event) => (repeatable || !isSecondTap(event)) && onPress?.(event)}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -2,7 +2,8 @@ import { qr, startRig } from './rig';
 import { FORMAT_NAMES } from '../../constants/formats';
 import { cameraTypesFor, normaliseSighting } from '../../scanning/normalise';
 import { webLink } from '../../utils/links';
-import { excerpt, restoreControls, showControls } from '../../utils/text';
+import { restoreControls, showControls } from '../../utils/text';
+import { excerpt } from '../../utils/visibleText';
 
 const UPC = '040000001232';
 const GS1 = '011200123456789010LOT7\x1D21S42';

@@ -1,0 +1,36 @@
+// Shows a way back when what is inside throws. The scanner lives outside React, and goes on.
+import { router } from 'expo-router';
+import { Component } from 'react';
+
+import Button from './Button';
+import EmptyState from './EmptyState';
+import { t } from '../../locales';
+
+// The error itself is not shown: its text could hold a scan.
+export default class ErrorBoundary extends Component {
+  state = { failed: false };
+
+  static getDerivedStateFromError = () => ({ failed: true });
+
+  goToScan = () => {
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate('/');
+    this.setState({ failed: false });
+  };
+
+  render() {
+    if (!this.state.failed) return this.props.children;
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('common.crashed')}
+        hint={t('common.crashedHint')}
+      >
+        <Button label={t('common.backToScan')} look="filled" onPress={this.goToScan} />
+      </EmptyState>
+    );
+  }
+}
+
+/** For a navigator's `screenLayout`, so that one screen's failure leaves the others alone. */
+export const withErrorBoundary = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;

@@ -1,0 +1,16 @@
+// A form's Save: it runs once at a time, and a failure is reported.
+import { useRef } from 'react';
+
+import { usePrompts } from '../contexts/PromptContext';
+import { t } from '../locales';
+
+export function useSubmit(work) {
+  const { report } = usePrompts();
+  const busy = useRef(false);
+  return async function submit(...values) {
+    if (busy.current) return;
+    busy.current = true;
+    await report(t('errors.save'), () => work(...values));
+    busy.current = false;
+  };
+}
