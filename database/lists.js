@@ -1,5 +1,6 @@
-// Lists: which is in use, which sessions are under them, and deleting one.
+// Lists: which is in use, which sessions are under them, and renaming and deleting one.
 import { addChore, ROWS_PER_STEP } from './chores';
+import { createListImport } from './listImport';
 import { entryIdOfRow } from './matching';
 import { EDITED_AT, END_OPEN_SESSION, setListInUse } from './sessions';
 
@@ -41,7 +42,20 @@ export function createListStore({ enqueue, write, chores, settleExpiry }) {
     await chores.finish(onProgress);
   }
 
+  /** Its scans stay. It is hidden at once, and its entries go after its sessions have left it. */
+  const remove = (id, at, onProgress) =>
+    change(async (db) => {
+      const list = await db.first('SELECT size FROM lists WHERE id = $id', { id });
+      await db.run(`${END_OPEN_SESSION} AND listId = $id`, { id, at });
+      await db.run('UPDATE lists SET ready = 0, inUse = 0 WHERE id = $id', { id });
+      await db.run('UPDATE sessions SET listId = NULL WHERE listId = $id', { id });
+      await addChore(db, 'deleteList', id, list?.size ?? 0);
+    }, onProgress);
+
   return {
+    ...createListImport({ enqueue, write }, remove),
+    remove,
+
     all: () =>
       enqueue((db) =>
         db.all('SELECT * FROM lists WHERE ready ORDER BY createdAt DESC, rowid DESC'),
@@ -71,15 +85,14 @@ export function createListStore({ enqueue, write, chores, settleExpiry }) {
         onProgress,
       ),
 
-    /** Its scans stay. It is hidden at once, and its entries go after its sessions have left it. */
-    remove: (id, at, onProgress) =>
-      change(async (db) => {
-        const list = await db.first('SELECT size FROM lists WHERE id = $id', { id });
-        await db.run(`${END_OPEN_SESSION} AND listId = $id`, { id, at });
-        await db.run('UPDATE lists SET ready = 0, inUse = 0 WHERE id = $id', { id });
-        await db.run('UPDATE sessions SET listId = NULL WHERE listId = $id', { id });
-        await addChore(db, 'deleteList', id, list?.size ?? 0);
-      }, onProgress),
+    rename: (id, name, at) =>
+      write('counts', (db) =>
+        db.run(`UPDATE lists SET name = $name, updatedAt = ${EDITED_AT} WHERE id = $id`, {
+          id,
+          name,
+          at,
+        }),
+      ),
 
     /** At launch: marks for deletion each list whose import a kill cut short. */
     dropUnfinished: () =>

@@ -4,6 +4,7 @@ const SAVE_AS = 'Save it as an .xlsx workbook or as CSV, and import that.';
 export default {
   lists: {
     untitled: 'List',
+    numbered: '{name} ({number})',
     refused: {
       empty: 'This file is empty.',
       headingsOnly: 'This file has headings, but no rows under them.',

@@ -26,6 +26,8 @@ function evaluate(entry, realm) {
     platform: 'neutral',
     conditions: ['react-native'],
     mainFields: ['react-native', 'browser', 'main'],
+    // Metro leaves it out by chardet's `browser` field. Here, asking for it throws.
+    external: ['fs'],
     logLevel: 'error',
   });
   const module = { exports: {} };
