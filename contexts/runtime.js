@@ -13,7 +13,7 @@ import { deviceClock } from '../services/clock';
 import { files } from '../services/files';
 import { makeThumbnail } from '../services/imaging';
 import { position } from '../services/position';
-import { signal } from '../services/signal';
+import { createSignal } from '../services/signal';
 import { openConnection, retryOpening } from '../services/sqlite';
 import { withTimeout } from '../utils/async';
 import { bestEffort } from '../utils/bestEffort';
@@ -41,7 +41,7 @@ async function openCore() {
     return await createCore({
       connection,
       settings: runtime.getState().settings,
-      devices: { files, position, signal, makeThumbnail },
+      devices: { files, position, signal: createSignal(), makeThumbnail },
       clock: deviceClock,
       newId: randomUUID,
       onProgress: (progress) => runtime.setState({ progress }),

@@ -1,4 +1,4 @@
-// Draws the icon, the two tones and the sample codes in assets/. Run it after changing one.
+// Draws the icon, the tones and the sample codes in assets/. Run it after changing one.
 import { mkdirSync, writeFileSync } from 'node:fs';
 
 import bwip from 'bwip-js';
@@ -70,6 +70,27 @@ function makeTone(notes) {
   ]);
 }
 
+// One high pip, two middle pips, a falling pair, and a low rasp.
+const TONES = {
+  saved: [[2200, 0.08]],
+  seenBefore: [
+    [1400, 0.07],
+    [0, 0.06],
+    [1400, 0.07],
+  ],
+  duplicate: [
+    [740, 0.18],
+    [0, 0.05],
+    [520, 0.3],
+  ],
+  notOnList: Array(14)
+    .fill([
+      [400, 0.04],
+      [0, 0.015],
+    ])
+    .flat(),
+};
+
 const SAMPLES = {
   qr: { bcid: 'qrcode', text: 'TICKET-0017', scale: 5 },
   ean13: { bcid: 'ean13', text: '2001234567893', scale: 3, height: 18, includetext: true },
@@ -83,15 +104,9 @@ mkdirSync('assets/samples', { recursive: true });
 writeFileSync('assets/icon.png', drawMark(1, true));
 // Android masks its icon to a circle of about 60% of the side.
 writeFileSync('assets/mark.png', drawMark(0.66, false));
-writeFileSync('assets/tones/scan.wav', makeTone([[2200, 0.08]]));
-writeFileSync(
-  'assets/tones/duplicate.wav',
-  makeTone([
-    [740, 0.18],
-    [0, 0.05],
-    [520, 0.3],
-  ]),
-);
+for (const [name, notes] of Object.entries(TONES)) {
+  writeFileSync(`assets/tones/${name}.wav`, makeTone(notes));
+}
 for (const [name, options] of Object.entries(SAMPLES)) {
   const png = await bwip.toBuffer({ ...options, padding: 12, backgroundcolor: 'FFFFFF' });
   writeFileSync(`assets/samples/${name}.png`, png);

@@ -1,10 +1,37 @@
 // The vibration and the tone for a saved scan. If one fails, the other still plays.
-import { buzzForDuplicate, buzzForScan } from './buzzer';
+import { buzz, lengthOfBuzz } from './buzzer';
 import { playTone } from './tones';
 import { bestEffort } from '../utils/bestEffort';
 
-export function signal(outcome, { vibrate, sound }) {
-  const duplicate = outcome === 'duplicate';
-  if (vibrate) bestEffort('vibration', duplicate ? buzzForDuplicate : buzzForScan);
-  if (sound) bestEffort('sound', () => playTone(duplicate ? 'duplicate' : 'scan'));
+const WARNINGS = ['duplicate', 'notOnList'];
+// Milliseconds of quiet, so that the next signal is not felt as part of a warning.
+const GAP_AFTER_WARNING = 300;
+
+/**
+ * Returns `signal(outcome, settings)`, which never throws. A warning plays to its end. Of the
+ * signals that come meanwhile one follows it: the latest warning, or else the latest.
+ */
+export function createSignal() {
+  let warning = false;
+  let waiting = null;
+
+  function playWaiting() {
+    const next = waiting;
+    [warning, waiting] = [false, null];
+    if (next) signal(next.outcome, next.settings);
+  }
+
+  function signal(outcome, settings) {
+    const warns = WARNINGS.includes(outcome);
+    if (warning) {
+      if (warns || !waiting?.warns) waiting = { outcome, settings, warns };
+      return;
+    }
+    if (settings.vibrate) bestEffort('vibration', () => buzz(outcome));
+    if (settings.sound) bestEffort('sound', () => playTone(outcome));
+    warning = warns;
+    if (warns) setTimeout(playWaiting, lengthOfBuzz(outcome) + GAP_AFTER_WARNING);
+  }
+
+  return signal;
 }

@@ -1,4 +1,4 @@
-// The two optional tones.
+// The optional tone of each of a scan's four states.
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 import { bestEffort } from '../utils/bestEffort';
@@ -16,13 +16,15 @@ export function prepareTones() {
     setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }),
   );
   players = {
-    scan: createAudioPlayer(require('../assets/tones/scan.wav'), OPTIONS),
+    saved: createAudioPlayer(require('../assets/tones/saved.wav'), OPTIONS),
+    seenBefore: createAudioPlayer(require('../assets/tones/seenBefore.wav'), OPTIONS),
     duplicate: createAudioPlayer(require('../assets/tones/duplicate.wav'), OPTIONS),
+    notOnList: createAudioPlayer(require('../assets/tones/notOnList.wav'), OPTIONS),
   };
 }
 
-export async function playTone(name) {
+export async function playTone(outcome) {
   prepareTones();
-  await players[name].seekTo(0);
-  players[name].play();
+  await players[outcome].seekTo(0);
+  players[outcome].play();
 }

@@ -1,5 +1,6 @@
 // The other native modules. What they were asked to do is noted in `phone`.
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { disk } from '../../support/expoFileSystem';
 import { faulty, mayFail } from '../../support/faults';
@@ -26,7 +27,13 @@ export const phone = {
       photoRequests: [],
       photosAllowed: true,
       locationAllowed: true,
+      /** "Allow once" has run out. Asking again gives `locationAllowed`. */
+      locationLapsed: false,
+      locationRequests: 0,
+      /** The system's last fix, as `{ coords, timestamp }`. */
+      lastPosition: null,
       watching: false,
+      onPosition: null,
       awake: false,
       clipboard: null,
     }),
@@ -67,8 +74,8 @@ export const asyncStorage = withDefault({
 });
 
 export const haptics = {
-  ImpactFeedbackStyle: { Medium: 'medium' },
-  NotificationFeedbackType: { Warning: 'warning' },
+  ImpactFeedbackStyle: { Heavy: 'heavy' },
+  NotificationFeedbackType: { Success: 'success', Warning: 'warning', Error: 'error' },
   impactAsync: faulty('haptics', (style) => phone.buzzes.push(style)),
   notificationAsync: faulty('haptics', (type) => phone.buzzes.push(type)),
 };
@@ -91,17 +98,31 @@ export const keepAwake = {
   deactivateKeepAwake: faulty('keepAwake', () => (phone.awake = false)),
 };
 
-const locationAnswer = faulty('location', () => ({ granted: phone.locationAllowed }));
+// After a lapse iOS has no answer, and Android a denial. Only Android asks again after a denial.
+function locationAnswer() {
+  const granted = phone.locationAllowed && !phone.locationLapsed;
+  const unasked = phone.locationLapsed && Platform.OS === 'ios';
+  const status = granted ? 'granted' : unasked ? 'undetermined' : 'denied';
+  return { granted, status, canAskAgain: status !== 'denied' || Platform.OS === 'android' };
+}
+
 export const location = {
   Accuracy: { High: 4 },
-  getForegroundPermissionsAsync: locationAnswer,
-  requestForegroundPermissionsAsync: locationAnswer,
-  getLastKnownPositionAsync: faulty('location', () => null),
-  getCurrentPositionAsync: faulty('location', () => ({
-    coords: { latitude: -33.86, longitude: 151.2, accuracy: 7.5 },
-  })),
-  watchPositionAsync: faulty('location', () => {
-    phone.watching = true;
+  getForegroundPermissionsAsync: faulty('location', locationAnswer),
+  requestForegroundPermissionsAsync: faulty('location', () => {
+    phone.locationLapsed = false;
+    phone.locationRequests += 1;
+    return locationAnswer();
+  }),
+  getLastKnownPositionAsync: faulty('location', ({ maxAge = Infinity } = {}) =>
+    Date.now() - phone.lastPosition?.timestamp <= maxAge ? phone.lastPosition : null,
+  ),
+  getCurrentPositionAsync: faulty('location', () => {
+    mayFail('freshFix');
+    return { coords: { latitude: -33.86, longitude: 151.2, accuracy: 7.5 }, timestamp: Date.now() };
+  }),
+  watchPositionAsync: faulty('location', (_, onPosition) => {
+    Object.assign(phone, { watching: true, onPosition });
     return { remove: () => (phone.watching = false) };
   }),
 };
