@@ -1,11 +1,11 @@
 // What runs beside a working camera: the screen stays awake, the position fresh, the tones loaded.
 import { useEffect } from 'react';
 
+import { usePositionWatch } from './usePositionWatch';
 import { READING } from '../../constants/durations';
 import { useScannerState } from '../../contexts/CoreContext';
 import { useSetting } from '../../contexts/SettingsContext';
 import { useChangedWithin } from '../../hooks/useChangedWithin';
-import { position } from '../../services/position';
 import { keepScreenAwake } from '../../services/screenAwake';
 import { prepareTones } from '../../services/tones';
 import { bestEffort } from '../../utils/bestEffort';
@@ -19,12 +19,7 @@ export function useScanningDevices() {
     return () => void release();
   }, [inUse]);
 
-  const tagging = useSetting('locationTagging');
-  useEffect(() => {
-    if (!tagging) return undefined;
-    const stop = position.watch();
-    return () => void stop();
-  }, [tagging]);
+  usePositionWatch();
 
   const sound = useSetting('sound');
   useEffect(() => {
