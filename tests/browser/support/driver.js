@@ -6,7 +6,7 @@ import bwip from 'bwip-js';
 import { installTestCamera } from './testCamera';
 import { parseCsv } from '../../support/csv';
 
-const SYMBOLOGIES = { qr: 'qrcode' };
+const SYMBOLOGIES = { qr: 'qrcode', codabar: 'rationalizedCodabar' };
 
 export const qr = (text) => ({ format: 'qr', text });
 
@@ -44,9 +44,9 @@ export async function createDriver(page, address) {
     loadImage: (name, source) =>
       page.evaluate((picture) => window.testCamera.load(...picture), [name, source]),
 
-    /** Draws codes, each under its text. */
+    /** Draws codes, each under its text. `drawing` holds further options for bwip-js. */
     async loadCodes(codes) {
-      for (const { format, text } of codes) {
+      for (const { format, text, drawing } of codes) {
         const bcid = SYMBOLOGIES[format] ?? format;
         const png = await bwip.toBuffer({
           bcid,
@@ -54,12 +54,15 @@ export async function createDriver(page, address) {
           scale: 4,
           padding: 14,
           backgroundcolor: 'FFFFFF',
+          ...drawing,
         });
         await app.loadImage(text, dataUri(png));
       }
     },
 
     hold: (name) => page.evaluate((held) => window.testCamera.hold(held), name),
+
+    show: (...step) => page.evaluate((all) => window.testCamera.show(...all), step),
 
     async play(steps) {
       await app.cameraReady();
