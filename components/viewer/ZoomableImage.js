@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { fitInside, keepInView, zoomAt } from './zoom';
+import { fitInside, isZoomedIn, keepInView, zoomAt } from './zoom';
 import { ZOOM } from '../../constants/limits';
 import { t } from '../../locales';
 
@@ -32,12 +32,15 @@ export default function ZoomableImage({ uri, size, screen, onClose }) {
         screen,
       );
       view.set(keepInView(zoomed, fitted, screen));
+    })
+    .onEnd(() => {
+      if (!isZoomedIn(view.get())) view.set(withTiming(AT_REST));
     });
 
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onStart(({ numberOfPointers }) =>
-      mayClose.set(numberOfPointers === 1 && view.get().scale === 1),
+      mayClose.set(numberOfPointers === 1 && !isZoomedIn(view.get())),
     )
     .onChange(({ changeX, changeY, translationY }) => {
       const { scale, x, y } = view.get();
@@ -56,7 +59,7 @@ export default function ZoomableImage({ uri, size, screen, onClose }) {
     .onEnd((point, succeeded) => {
       if (!succeeded) return;
       const zoomed = keepInView(zoomAt(view.get(), ZOOM.doubleTap, point, screen), fitted, screen);
-      view.set(withTiming(view.get().scale > 1 ? AT_REST : zoomed));
+      view.set(withTiming(isZoomedIn(view.get()) ? AT_REST : zoomed));
     });
 
   const placed = useAnimatedStyle(() => {

@@ -1,6 +1,14 @@
 // The image viewer's geometry. Offsets are from the centre of the screen.
 import { ZOOM } from '../../constants/limits';
 
+// Fingers rarely pinch back to exactly 1×.
+const SMALLEST_ZOOM = 1.1;
+
+export function isZoomedIn({ scale }) {
+  'worklet';
+  return scale >= SMALLEST_ZOOM;
+}
+
 /** The image's size when it just fits the screen. */
 export function fitInside(image, screen) {
   const scale = Math.min(screen.width / image.width, screen.height / image.height);
