@@ -1,5 +1,5 @@
 // Which formats the camera reads.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FORMAT_NAMES, FORMATS } from '../../constants/formats';
 import { SPACE } from '../../constants/metrics';
@@ -8,8 +8,8 @@ import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
 import { t } from '../../locales';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
-import Chip from '../ui/Chip';
-import Row from '../ui/Row';
+import Checkmark from '../ui/Checkmark';
+import Touchable from '../ui/Touchable';
 
 export default function FormatsCard() {
   const { change } = useSettingsStore();
@@ -24,19 +24,21 @@ export default function FormatsCard() {
 
   return (
     <Card title={t('settings.formats')}>
-      <Row wrap style={styles.chips}>
+      <View style={styles.grid}>
         {FORMAT_NAMES.map((format) => (
-          <Chip
+          <Touchable
             key={format}
             role="checkbox"
-            label={FORMATS[format].label}
-            icon={formats.includes(format) ? 'checkmark' : 'close'}
-            checked={formats.includes(format)}
+            aria-label={FORMATS[format].label}
+            aria-checked={formats.includes(format)}
             onPress={() => toggle(format)}
-            style={styles.chip}
-          />
+            style={styles.format}
+          >
+            <Checkmark checked={formats.includes(format)} />
+            <AppText variant="chip">{FORMATS[format].label}</AppText>
+          </Touchable>
         ))}
-      </Row>
+      </View>
       <AppText variant="caption" tone="muted">
         {t('settings.formatsHint')}
       </AppText>
@@ -45,6 +47,13 @@ export default function FormatsCard() {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: SPACE.sm },
-  chip: { paddingLeft: SPACE.sm, paddingRight: SPACE.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Two columns. A name that large text makes too wide for one takes the whole line.
+  format: {
+    minWidth: '50%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingRight: SPACE.xs,
+  },
 });

@@ -9,6 +9,7 @@ import { position } from '../../services/position';
 import { bestEffort } from '../../utils/bestEffort';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
+import ListGroup from '../ui/ListGroup';
 
 const described = (key) => ({ label: t(`settings.${key}`), hint: t(`settings.${key}Hint`) });
 
@@ -32,10 +33,12 @@ export default function ScanningCard() {
 
   return (
     <Card title={t('settings.scanning')}>
-      <SettingSwitch name="vibrate" {...described('vibrate')} />
-      <SettingSwitch name="sound" {...described('sound')} />
-      <SettingSwitch name="saveThumbnails" {...described('thumbnails')} />
-      <SettingSwitch name="locationTagging" {...described('location')} onChange={setTagging} />
+      <ListGroup>
+        <SettingSwitch name="vibrate" {...described('vibrate')} />
+        <SettingSwitch name="sound" {...described('sound')} />
+        <SettingSwitch name="saveThumbnails" {...described('thumbnails')} />
+        <SettingSwitch name="locationTagging" {...described('location')} onChange={setTagging} />
+      </ListGroup>
       {tagging && denied && (
         <AppText variant="label" tone="warning">
           {t('settings.locationDenied')}
