@@ -24,6 +24,8 @@ export const STILLS = { latestStart: 700, timeout: 5 * SECOND };
 
 export const POSITION = { freshFix: 5 * SECOND, oldestFix: 60 * SECOND, timeout: 5 * SECOND };
 
+export const PREVIEW = { pause: 150, perCharacter: 1, longestPause: 700 };
+
 export const TIMEOUTS = {
   cameraStart: 5 * SECOND,
   lateSightings: SECOND,

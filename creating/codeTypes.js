@@ -1,32 +1,27 @@
 // The types of code that can be made. Each is described once: its fields, their rules, its payload.
 import * as v from 'valibot';
 
+import { emailRule, phoneRule, urlRule } from './addresses';
 import { MAX_LENGTH } from '../constants/limits';
-import { asciiDigits } from '../utils/digits';
 import { isBlank, lengthOf } from '../utils/text';
 
-// A rule's message is its key under create.problems.
+// A rule's message is its key under create.problems, and a hint is a key under create.hints.
 const rule = (...steps) => v.pipe(v.string(), ...steps);
 const trimmed = rule(v.trim());
-// Copying from another app can bring invisible direction marks along.
-const tidied = v.transform((text) => text.replace(/\p{Cf}/gu, '').trim());
 
-const url = rule(
-  tidied,
-  v.regex(/^https?:\/\//i, 'urlStart'),
-  v.regex(/^https?:\/\/[^\s/?#]\S*$/i, 'urlShape'),
-);
-const email = rule(
-  tidied,
-  v.transform((text) => text.replace(/^mailto:/i, '')),
-  v.regex(/^[^\s@<>,;:]+@[^\s@<>,;:.]+(\.[^\s@<>,;:.]+)+$/, 'email'),
-);
-const phone = rule(
-  tidied,
-  v.transform((text) => asciiDigits(text).replace(/\s/g, '').replace('＋', '+')),
-  v.regex(/^\+?\d*$/, 'phoneCharacters'),
-  v.regex(/\d/, 'phoneDigits'),
-);
+const SHORTEST_WPA_PASSWORD = 8;
+// A joiner is part of the spelling only after an emoji or a letter of another script.
+const HIDDEN_CHARACTER = /(?![ \u200C\u200D])[\p{Cf}\p{Cc}\p{Z}]|(^|[ -~])[\u200C\u200D]/u;
+
+function unseenCharacterHint(text) {
+  if (/^\p{Z}|\p{Z}$/u.test(text)) return 'edgeSpace';
+  return HIDDEN_CHARACTER.test(text) ? 'hiddenCharacter' : undefined;
+}
+
+function passwordHint(password, { security }) {
+  const tooShort = security === 'WPA' && lengthOf(password) < SHORTEST_WPA_PASSWORD;
+  return unseenCharacterHint(password) ?? (tooShort ? 'shortPassword' : undefined);
+}
 
 const wifiValue = (text) => text.replace(/[\\;,:]/g, '\\$&');
 const vCardValue = (text) => text.replace(/[\\;,]/g, '\\$&').replace(/\r\n|[\r\n]/g, '\\n');
@@ -51,8 +46,9 @@ function vCard(contact) {
 
 /**
  * A field has a `name` and a `rule`, and either an `input` kind or `choices`. An `optional` field
- * may be blank; one with `when` exists only while that holds. `problems` checks across fields,
- * and `title` names a code that has no label.
+ * may be blank; one with `when` exists only while that holds. Its `hint` points out a likely slip
+ * in a value that is allowed, and a `limit` is its own, below the payload's. `problems` checks
+ * across fields, and `title` names a code that has no label.
  */
 export const CODE_TYPES = {
   text: {
@@ -65,7 +61,7 @@ export const CODE_TYPES = {
   },
   url: {
     icon: 'link-outline',
-    fields: [{ name: 'url', input: 'url', rule: url }],
+    fields: [{ name: 'url', input: 'url', rule: urlRule }],
     title: (values) => values.url,
     payload: (values) => values.url,
   },
@@ -77,12 +73,15 @@ export const CODE_TYPES = {
         name: 'ssid',
         input: 'exact',
         rule: rule(v.check((ssid) => !isBlank(ssid) && lengthOf(ssid) <= MAX_LENGTH.ssid, 'ssid')),
+        limit: MAX_LENGTH.ssid,
+        hint: unseenCharacterHint,
       },
       { name: 'security', choices: ['WPA', 'WEP', 'none'], rule: v.string() },
       {
         name: 'password',
         input: 'exact',
         rule: rule(v.nonEmpty('password')),
+        hint: passwordHint,
         when: ({ security }) => security !== 'none',
       },
     ],
@@ -98,8 +97,8 @@ export const CODE_TYPES = {
       { name: 'firstName', input: 'name', rule: trimmed },
       { name: 'lastName', input: 'name', rule: trimmed },
       { name: 'company', input: 'name', rule: trimmed },
-      { name: 'phone', input: 'phone', rule: phone, optional: true },
-      { name: 'email', input: 'email', rule: email, optional: true },
+      { name: 'phone', input: 'phone', rule: phoneRule, optional: true },
+      { name: 'email', input: 'email', rule: emailRule, optional: true },
     ],
     problems: (contact) => (fullName(contact) ? {} : { firstName: 'name' }),
     title: fullName,
@@ -107,14 +106,14 @@ export const CODE_TYPES = {
   },
   email: {
     icon: 'mail-outline',
-    fields: [{ name: 'email', input: 'email', rule: email }],
+    fields: [{ name: 'email', input: 'email', rule: emailRule }],
     title: (values) => values.email,
     // These have a meaning of their own in a mailto: link.
     payload: (values) => `mailto:${values.email.replace(/[%?#&]/g, encodeURIComponent)}`,
   },
   phone: {
     icon: 'call-outline',
-    fields: [{ name: 'phone', input: 'phone', rule: phone }],
+    fields: [{ name: 'phone', input: 'phone', rule: phoneRule }],
     title: (values) => values.phone,
     payload: (values) => `tel:${values.phone}`,
   },

@@ -1,13 +1,13 @@
 // Checks what is typed in the Create form, and turns it into a code.
 import * as v from 'valibot';
 
-import { QR_IMAGE } from '../constants/limits';
+import { MAX_PAYLOAD, QR_IMAGE } from '../constants/limits';
 import { SWATCHES } from '../constants/palette';
 import { t } from '../locales';
 import { CODE_TYPES } from './codeTypes';
 import { contrastRatio } from './contrast';
 import { drawingOf } from './drawing';
-import { isBlank, storable } from '../utils/text';
+import { isBlank, lengthOf, storable } from '../utils/text';
 import { hasProblems, nameProblem } from '../utils/validation';
 
 export const EMPTY_DRAFT = {
@@ -28,7 +28,7 @@ export const draftOf = ({ type, fields, label, fgColor, bgColor, ecLevel }) => (
   ecLevel,
 });
 
-/** The fields that a draft shows now, each with its `value`. */
+/** The fields that a draft or a saved code shows, each with its `value`. */
 export function fieldsOf({ type, fields }) {
   const all = CODE_TYPES[type].fields.map((field) => ({
     ...field,
@@ -38,46 +38,79 @@ export function fieldsOf({ type, fields }) {
   return all.filter((field) => field.when?.(values) ?? true);
 }
 
+const messages = (group, keys) =>
+  Object.fromEntries(
+    Object.entries(keys)
+      .filter(([, key]) => key)
+      .map(([name, key]) => [name, t(`create.${group}.${key}`)]),
+  );
+
 function parseFields(draft) {
   const values = {};
-  const problemKeys = {};
-  for (const { name, value, rule, optional } of fieldsOf(draft)) {
+  const problems = {};
+  const hints = {};
+  for (const { name, value, rule, optional, hint } of fieldsOf(draft)) {
     const result = v.safeParse(
       optional && isBlank(value) ? v.pipe(v.string(), v.trim()) : rule,
-      storable(value),
+      value,
     );
-    if (result.success) values[name] = result.output;
-    else problemKeys[name] = result.issues[0].message;
+    if (result.success) {
+      values[name] = result.output;
+      hints[name] = hint?.(result.output, values);
+    } else problems[name] = result.issues[0].message;
   }
-  const keys = { ...CODE_TYPES[draft.type].problems?.(values), ...problemKeys };
-  const problems = Object.entries(keys).map(([name, key]) => [name, t(`create.problems.${key}`)]);
-  return { values, problems: Object.fromEntries(problems) };
+  return {
+    values,
+    problems: messages('problems', { ...CODE_TYPES[draft.type].problems?.(values), ...problems }),
+    hints: messages('hints', hints),
+  };
+}
+
+/** A check, refused for its size. The longest field gets the problem, with the limit as its hint. */
+export function withTooMuchContent({ code, ...check }) {
+  const { fields, payload, ecLevel } = check.content;
+  const [longest] = Object.keys(fields).sort((a, b) => fields[b].length - fields[a].length);
+  const sizes = { level: ecLevel, limit: MAX_PAYLOAD[ecLevel], length: lengthOf(payload) };
+  const hint = t(`create.hints.${sizes.length > sizes.limit ? 'tooLong' : 'tooDense'}`, sizes);
+  return {
+    ...check,
+    urgent: { ...check.urgent, [longest]: t('create.problems.tooMuch') },
+    hints: { ...check.hints, [longest]: hint },
+  };
 }
 
 /**
- * `problems` are by field name. `urgent` ones hold as soon as they arise, while the others may
- * only mean that typing has not finished. `code` and `drawing` are there when there is neither.
+ * Every check but the encoding, which is too slow to run on each key.
+ *
+ * `problems`, `urgent` and `hints` are messages by field name. Urgent problems hold as soon as they
+ * arise, while the others may only mean that typing has not finished. `content` is there when the
+ * fields give a payload worth encoding, and `code` when there is no problem of either kind.
  */
-export function checkDraft(draft) {
+export function checkTyping(draft) {
   const { type, fgColor, bgColor, ecLevel } = draft;
-  const { values, problems } = parseFields(draft);
+  const { values, problems, hints } = parseFields(draft);
   const urgent = { label: nameProblem(draft.label) };
   if (contrastRatio(fgColor, bgColor) < QR_IMAGE.minContrast) {
     urgent.colours = t('create.problems.contrast');
   }
-  if (hasProblems(problems)) return { problems, urgent };
+  if (hasProblems(problems)) return { problems, urgent, hints };
 
-  const payload = CODE_TYPES[type].payload(values);
-  const drawing = drawingOf({ payload, ecLevel, fgColor, bgColor });
-  if (!drawing) {
-    const [longest] = Object.keys(values).sort((a, b) => values[b].length - values[a].length);
-    urgent[longest] = t('create.problems.tooMuch');
+  const payload = storable(CODE_TYPES[type].payload(values));
+  const content = { fields: values, payload, ecLevel };
+  const check = { problems, urgent, hints, content };
+  if (lengthOf(payload) > MAX_PAYLOAD[ecLevel]) {
+    return { ...withTooMuchContent(check), content: undefined };
   }
-  if (hasProblems(urgent)) return { problems, urgent };
+  if (hasProblems(urgent)) return check;
 
   const label = storable(draft.label).trim() || null;
-  const code = { type, fields: values, payload, label, fgColor, bgColor, ecLevel };
-  return { problems, urgent, code, drawing };
+  return { ...check, code: { ...content, type, label, fgColor, bgColor } };
+}
+
+/** The whole check: a `code` that comes from it can be drawn. */
+export function checkDraft(draft) {
+  const check = checkTyping(draft);
+  return check.content && !drawingOf(check.content) ? withTooMuchContent(check) : check;
 }
 
 export const isSameCode = (first, second) =>

@@ -1,13 +1,13 @@
 // The Create tab: the form for a new QR code, and the codes made so far.
+import { router } from 'expo-router';
 import { useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import CodeFields from '../components/create/CodeFields';
+import CodeForm from '../components/create/CodeForm';
 import CodeRow from '../components/create/CodeRow';
 import PreviewBar from '../components/create/PreviewBar';
 import { useCodeActions } from '../components/create/useCodeActions';
-import { useCodeForm } from '../components/create/useCodeForm';
 import { useCreatedCodes } from '../components/create/useCreatedCodes';
 import AppText from '../components/ui/AppText';
 import EmptyState from '../components/ui/EmptyState';
@@ -18,60 +18,70 @@ import SwitchRow from '../components/ui/SwitchRow';
 import { SPACE } from '../constants/metrics';
 import { usePrompts } from '../contexts/PromptContext';
 import { EMPTY_DRAFT, isSameCode } from '../creating/draft';
+import { createCodeForm } from '../creating/form';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { t } from '../locales';
 
 const renderRow = ({ item }) => <CodeRow code={item} />;
 
 export default function Create() {
-  const form = useCodeForm(EMPTY_DRAFT);
+  const [form] = useState(() => createCodeForm(EMPTY_DRAFT));
+  const formRef = useRef(null);
   const actions = useCodeActions();
   const { notify } = usePrompts();
-  const typing = useKeyboardShown();
+  const keyboardShown = useKeyboardShown();
   const { top } = useSafeAreaInsets();
   const [alsoToPhotos, setAlsoToPhotos] = useState(false);
+  const [lastSaved, setLastSaved] = useState(null);
   const codes = useCreatedCodes();
-  const lastInPhotos = useRef(null);
+  const recordOf = (code) => codes.data?.find((record) => isSameCode(record, code));
+  const lastRecord = lastSaved && recordOf(lastSaved);
 
   async function save(code) {
-    if (codes.data?.some((saved) => isSameCode(saved, code))) notify(t('create.alreadySaved'));
+    const { draft } = form.state.getState();
+    if (recordOf(code)) notify(t('create.alreadySaved'));
     else if (!(await actions.save(code))) return;
-    if (!alsoToPhotos || lastInPhotos.current === code) return;
-    lastInPhotos.current = code;
-    if (!(await actions.saveToPhotos(code))) lastInPhotos.current = null;
+    // What is left in the form, out of view, would end up in the next code.
+    form.clear(draft);
+    formRef.current?.scrollToTop();
+    setLastSaved(code);
+    if (alsoToPhotos) await actions.saveToPhotos(code);
   }
 
   return (
-    <Page style={typing && { paddingTop: top }}>
+    <Page style={keyboardShown && { paddingTop: top }}>
       {/* On a small phone, the form needs the title's room while the keyboard is up. */}
-      {!typing && <PageTitle title={t('tabs.create')} />}
-      <PreviewBar form={form} onSave={save} onShare={actions.share} />
-      <FlatList
+      {!keyboardShown && <PageTitle title={t('tabs.create')} />}
+      <PreviewBar
+        form={form}
+        onSave={save}
+        onShare={actions.share}
+        onOpenLast={lastRecord && (() => router.navigate(`/code/${lastRecord.id}`))}
+      />
+      <CodeForm
+        ref={formRef}
+        form={form}
+        options={
+          <SwitchRow
+            label={t('create.alsoPhotos')}
+            value={alsoToPhotos}
+            onChange={setAlsoToPhotos}
+          />
+        }
+        footer={
+          <AppText variant="heading" role="heading" aria-level={2} style={styles.listTitle}>
+            {t('create.listTitle')}
+          </AppText>
+        }
         data={codes.data}
         renderItem={renderRow}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        // On Android, clipping the header would drop the keyboard's focus.
-        removeClippedSubviews={false}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <View style={styles.form}>
-            <CodeFields form={form}>
-              <SwitchRow
-                label={t('create.alsoPhotos')}
-                value={alsoToPhotos}
-                onChange={setAlsoToPhotos}
-              />
-            </CodeFields>
-            <AppText variant="heading" role="heading" aria-level={2} style={styles.listTitle}>
-              {t('create.listTitle')}
-            </AppText>
-          </View>
-        }
         ListEmptyComponent={
-          <QueryState query={codes}>
-            {() => <EmptyState icon="qr-code-outline" title={t('create.listEmpty')} />}
-          </QueryState>
+          <View style={styles.placeholder}>
+            <QueryState query={codes}>
+              {() => <EmptyState icon="qr-code-outline" title={t('create.listEmpty')} />}
+            </QueryState>
+          </View>
         }
       />
     </Page>
@@ -80,6 +90,7 @@ export default function Create() {
 
 const styles = StyleSheet.create({
   list: { paddingBottom: SPACE.xl },
-  form: { padding: SPACE.lg, paddingBottom: SPACE.sm, gap: SPACE.md },
   listTitle: { marginTop: SPACE.sm },
+  // As high while loading as when empty.
+  placeholder: { minHeight: 180, justifyContent: 'center' },
 });

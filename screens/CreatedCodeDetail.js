@@ -1,69 +1,64 @@
 // One created code in full.
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import CodeFacts from '../components/create/CodeFacts';
 import { useCodeActions } from '../components/create/useCodeActions';
 import { useCreatedCode } from '../components/create/useCreatedCodes';
-import AppText from '../components/ui/AppText';
-import Badge from '../components/ui/Badge';
+import BottomBar from '../components/ui/BottomBar';
 import Button from '../components/ui/Button';
-import ButtonRow from '../components/ui/ButtonRow';
-import Card from '../components/ui/Card';
 import DeleteButton from '../components/ui/DeleteButton';
-import DetailRow from '../components/ui/DetailRow';
 import HeaderBar from '../components/ui/HeaderBar';
-import LongText from '../components/ui/LongText';
 import Page from '../components/ui/Page';
 import PageScroll from '../components/ui/PageScroll';
 import QueryState from '../components/ui/QueryState';
-import Row from '../components/ui/Row';
 import StoredImage from '../components/ui/StoredImage';
 import Touchable from '../components/ui/Touchable';
-import { RADIUS } from '../constants/metrics';
+import { RADIUS, SPACE } from '../constants/metrics';
+import { TEXT_SCALE } from '../constants/typography';
 import { useCore } from '../contexts/CoreContext';
 import { usePrompts } from '../contexts/PromptContext';
 import { useRouteId } from '../hooks/useRouteId';
 import { t } from '../locales';
-import { fullTime } from '../utils/times';
 
 function Detail({ code }) {
   const actions = useCodeActions();
   return (
-    <PageScroll>
-      <Touchable
-        aria-label={t('code.image')}
-        onPress={() => router.navigate(`/code/${code.id}/image`)}
-        style={styles.centre}
-      >
-        <StoredImage path={code.imagePath} icon="qr-code-outline" style={styles.image} />
-      </Touchable>
-      <Card>
-        {code.label && <AppText variant="heading">{code.label}</AppText>}
-        <Row wrap>
-          <Badge label={t(`create.types.${code.type}`)} />
-          <Badge label={`${t('create.level')} ${code.ecLevel}`} tone="muted" />
-        </Row>
-        <LongText text={code.payload} />
-        <DetailRow label={t('code.created')}>{fullTime(code.createdAt)}</DetailRow>
-        <ButtonRow>
+    <>
+      <PageScroll>
+        <View style={styles.picture}>
+          <Touchable
+            aria-label={t('code.image')}
+            onPress={() => router.navigate(`/code/${code.id}/image`)}
+          >
+            <StoredImage path={code.imagePath} icon="qr-code-outline" style={styles.image} />
+          </Touchable>
           <Button
-            label={t('common.share')}
-            icon="share-outline"
-            onPress={() => actions.share(code)}
+            label={t('code.toPhotos')}
+            icon="images-outline"
+            look="plain"
+            onPress={() => actions.saveToPhotos(code)}
           />
-          <Button
-            label={t('common.edit')}
-            icon="create-outline"
-            onPress={() => router.navigate(`/code/${code.id}/edit`)}
-          />
-        </ButtonRow>
+        </View>
+        <CodeFacts code={code} />
+      </PageScroll>
+      <BottomBar>
         <Button
-          label={t('code.toPhotos')}
-          icon="images-outline"
-          onPress={() => actions.saveToPhotos(code)}
+          label={t('common.edit')}
+          icon="create-outline"
+          look="grey"
+          largestScale={TEXT_SCALE.bar}
+          onPress={() => router.navigate(`/code/${code.id}/edit`)}
         />
-      </Card>
-    </PageScroll>
+        <Button
+          label={t('common.share')}
+          icon="share-outline"
+          look="filled"
+          largestScale={TEXT_SCALE.bar}
+          onPress={() => actions.share(code)}
+        />
+      </BottomBar>
+    </>
   );
 }
 
@@ -95,6 +90,6 @@ export default function CreatedCodeDetail() {
 }
 
 const styles = StyleSheet.create({
-  centre: { alignSelf: 'center' },
-  image: { width: 260, height: 260, borderRadius: RADIUS.card },
+  picture: { alignItems: 'center', gap: SPACE.xs },
+  image: { width: 240, height: 240, borderRadius: RADIUS.card },
 });

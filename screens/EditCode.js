@@ -1,25 +1,27 @@
 // Changes a created code, in the form that made it.
 import { useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
-import CodeFields from '../components/create/CodeFields';
+import CodeForm from '../components/create/CodeForm';
 import PreviewBar from '../components/create/PreviewBar';
 import { useCodeActions } from '../components/create/useCodeActions';
-import { useCodeForm } from '../components/create/useCodeForm';
 import { useCreatedCode } from '../components/create/useCreatedCodes';
 import Button from '../components/ui/Button';
 import EditPage from '../components/ui/EditPage';
 import HeaderBar from '../components/ui/HeaderBar';
-import PageScroll from '../components/ui/PageScroll';
+import { SPACE } from '../constants/metrics';
 import { draftOf } from '../creating/draft';
+import { createCodeForm } from '../creating/form';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useRouteId } from '../hooks/useRouteId';
 import { t } from '../locales';
 
 function Form({ saved }) {
-  const [initial] = useState(() => draftOf(saved));
-  const form = useCodeForm(initial);
+  const [form] = useState(() => createCodeForm(draftOf(saved)));
   const actions = useCodeActions();
-  const leave = useDiscardGuard(form.draft !== initial);
+  const leave = useDiscardGuard(useStore(form.state, ({ changed }) => changed));
+  const paddingBottom = useSafeAreaInsets().bottom + SPACE.xl;
 
   async function save(code) {
     if (await actions.save(code, saved)) leave();
@@ -32,9 +34,7 @@ function Form({ saved }) {
         left={<Button look="plain" label={t('common.cancel')} onPress={leave} />}
       />
       <PreviewBar form={form} onSave={save} onShare={actions.share} />
-      <PageScroll>
-        <CodeFields form={form} />
-      </PageScroll>
+      <CodeForm form={form} contentContainerStyle={{ paddingBottom }} />
     </>
   );
 }

@@ -1,51 +1,38 @@
-// The one form that draws every type of code from its description.
-import StyleCard from './StyleCard';
-import TypePicker from './TypePicker';
+// The fields of the chosen type of code, drawn from its description.
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import FormField from './FormField';
+import { CODE_TYPES } from '../../creating/codeTypes';
 import { fieldsOf } from '../../creating/draft';
 import { t } from '../../locales';
-import Card from '../ui/Card';
 import RadioGroup from '../ui/RadioGroup';
-import TextField from '../ui/TextField';
 
-export default function CodeFields({ form, children }) {
-  const { draft, problems, change, changeType, changeField, leaveField } = form;
+function ChoiceField({ form, name, choices }) {
   return (
-    <>
-      <TypePicker value={draft.type} onChange={changeType} />
-      <Card>
-        {fieldsOf(draft).map(({ name, value, input, choices }) =>
-          choices ? (
-            <RadioGroup
-              key={name}
-              label={t(`create.fields.${name}`)}
-              options={choices}
-              value={value}
-              labelOf={(choice) => t(`create.${name}.${choice}`)}
-              onChange={(choice) => changeField(name, choice)}
-            />
-          ) : (
-            <TextField
-              key={name}
-              label={t(`create.fields.${name}`)}
-              input={input}
-              value={value}
-              problem={problems[name]}
-              focusRequest={form.focusRequestFor(name)}
-              onChangeText={(text) => changeField(name, text)}
-              onBlur={() => leaveField(name)}
-            />
-          ),
-        )}
-        <TextField
-          label={t('create.fields.label')}
-          value={draft.label}
-          problem={problems.label}
-          focusRequest={form.focusRequestFor('label')}
-          onChangeText={(label) => change({ label })}
-        />
-        {children}
-      </Card>
-      <StyleCard draft={draft} problem={problems.colours} onChange={change} />
-    </>
+    <RadioGroup
+      label={t(`create.fields.${name}`)}
+      options={choices}
+      value={useStore(form.state, ({ draft }) => draft.fields[name] ?? choices[0])}
+      labelOf={(choice) => t(`create.${name}.${choice}`)}
+      onChange={(choice) => form.changeField(name, choice)}
+    />
   );
+}
+
+export default function CodeFields({ form }) {
+  const type = useStore(form.state, ({ draft }) => draft.type);
+  const shown = useStore(
+    form.state,
+    useShallow(({ draft }) => fieldsOf(draft).map(({ name }) => name)),
+  );
+  return CODE_TYPES[type].fields
+    .filter(({ name }) => shown.includes(name))
+    .map(({ name, input, limit, choices }) =>
+      choices ? (
+        <ChoiceField key={name} form={form} name={name} choices={choices} />
+      ) : (
+        <FormField key={`${type} ${name}`} form={form} name={name} input={input} limit={limit} />
+      ),
+    );
 }

@@ -2,18 +2,16 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 
-import { MAX_LENGTH } from '../../constants/limits';
 import { CODE_TYPES } from '../../creating/codeTypes';
 import { t } from '../../locales';
 import { dayOf } from '../../utils/times';
-import { excerpt } from '../../utils/visibleText';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import Row from '../ui/Row';
 import RowCard from '../ui/RowCard';
 
 function CodeRow({ code }) {
-  const title = excerpt(code.label ?? CODE_TYPES[code.type].title(code.fields), MAX_LENGTH.rowText);
+  const title = code.label ?? CODE_TYPES[code.type].title(code.fields);
   return (
     <RowCard
       title={title}

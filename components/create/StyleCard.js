@@ -1,6 +1,9 @@
 // The two colours and the error-correction level.
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
+import { useRevealOnRefusal } from './useRevealOnRefusal';
 import { MAX_PAYLOAD } from '../../constants/limits';
 import { SPACE, TARGET } from '../../constants/metrics';
 import { SWATCHES } from '../../constants/palette';
@@ -39,34 +42,47 @@ function Swatches({ part, value, onChange }) {
   );
 }
 
-export default function StyleCard({ draft: { fgColor, bgColor, ecLevel }, problem, onChange }) {
+export default function StyleCard({ form }) {
+  const [fgColor, bgColor, ecLevel, problem] = useStore(
+    form.state,
+    useShallow(({ draft, problems }) => [
+      draft.fgColor,
+      draft.bgColor,
+      draft.ecLevel,
+      problems.colours,
+    ]),
+  );
+  const { ref } = useRevealOnRefusal(form, 'colours');
   const inverted = !problem && luminance(fgColor) > luminance(bgColor);
+
   return (
     <Card title={t('create.style')}>
       <Swatches
         part={t('create.foreground')}
         value={fgColor}
-        onChange={(colour) => onChange({ fgColor: colour })}
+        onChange={(colour) => form.change({ fgColor: colour })}
       />
-      <Swatches
-        part={t('create.background')}
-        value={bgColor}
-        onChange={(colour) => onChange({ bgColor: colour })}
-      />
-      <ErrorText message={problem} />
-      {inverted && (
-        <AppText variant="label" tone="warning">
-          {t('create.inverted')}
-        </AppText>
-      )}
+      <View ref={ref} collapsable={false} style={styles.group}>
+        <Swatches
+          part={t('create.background')}
+          value={bgColor}
+          onChange={(colour) => form.change({ bgColor: colour })}
+        />
+        <ErrorText message={problem} />
+        {inverted && (
+          <AppText variant="caption" tone="warning">
+            {t('create.inverted')}
+          </AppText>
+        )}
+      </View>
       <RadioGroup
         label={t('create.level')}
         options={Object.keys(MAX_PAYLOAD)}
         value={ecLevel}
-        onChange={(level) => onChange({ ecLevel: level })}
+        onChange={(level) => form.change({ ecLevel: level })}
       />
       <AppText variant="caption" tone="muted">
-        {t('create.levelHint')}
+        {t('create.levelHint', { limit: MAX_PAYLOAD[ecLevel] })}
       </AppText>
     </Card>
   );

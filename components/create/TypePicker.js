@@ -1,5 +1,6 @@
 // The tiles that choose a type of code.
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { TEXT_SCALE } from '../../constants/typography';
@@ -10,12 +11,13 @@ import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 
-export default function TypePicker({ value, onChange }) {
+export default function TypePicker({ form }) {
+  const chosen = useStore(form.state, ({ draft }) => draft.type);
   const { filled, card, border } = usePalette();
   return (
     <View role="radiogroup" aria-label={t('create.type')} style={styles.tiles}>
       {Object.entries(CODE_TYPES).map(([type, { icon }]) => {
-        const checked = type === value;
+        const checked = type === chosen;
         const label = t(`create.types.${type}`);
         const colours = {
           backgroundColor: checked ? filled : card,
@@ -27,7 +29,7 @@ export default function TypePicker({ value, onChange }) {
             role="radio"
             aria-label={label}
             aria-checked={checked}
-            onPress={() => onChange(type)}
+            onPress={() => form.changeType(type)}
             style={[styles.tile, colours]}
           >
             <Icon name={icon} size={22} tone={checked ? 'onFilled' : 'accent'} />

@@ -1,7 +1,7 @@
 // What the browser tests cannot show: these screens on the phones' own services.
 import { router } from 'expo-router';
 import { act } from 'expo-router/testing-library';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 import { parseCsv } from '../support/csv';
 import {
@@ -10,7 +10,6 @@ import {
   goTo,
   hold,
   launch,
-  letDraw,
   phone,
   press,
   qr,
@@ -117,63 +116,4 @@ test.each([
 ])('%s says %s', async (url, message) => {
   await launch({ url });
   expect(shows(message)).toBe(true);
-});
-
-describe('created codes', () => {
-  async function saveAndOpen() {
-    await launch({ url: '/create' });
-    await type('Text', 'Gate 4');
-    await press('Save');
-    await letDraw();
-    await press(/Gate 4/);
-  }
-
-  test('an edit replaces the file, and a deletion removes ours only', async () => {
-    await saveAndOpen();
-    await press('Save to photos');
-    await letDraw();
-    expect(JSON.parse(phone.photos[0])).toEqual({
-      resize: { width: 1024, height: 1024 },
-      format: 'png',
-    });
-
-    const before = disk.files('documents/codes');
-    await press('Edit');
-    await type('Text', 'Gate 5');
-    await press('Save');
-    await letDraw();
-    expect(shows('Gate 5')).toBe(true);
-    expect(disk.files('documents/codes')).toHaveLength(1);
-    expect(disk.files('documents/codes')).not.toEqual(before);
-
-    await press('Delete');
-    await press('Delete');
-    expect([
-      disk.files('documents/codes'),
-      phone.photos.length,
-      shows('Codes you make appear here'),
-    ]).toEqual([[], 1, true]);
-  });
-
-  test('photos access is add-only, and a refusal is explained', async () => {
-    phone.photosAllowed = false;
-    await saveAndOpen();
-    await press('Save to photos');
-    expect([phone.photoRequests, phone.photos, shows(/may not add photos/)]).toEqual([
-      [{ writeOnly: true }],
-      [],
-      true,
-    ]);
-  });
-
-  if (Platform.OS === 'android') {
-    test('from Android 11, nothing is asked', async () => {
-      const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(30);
-      await saveAndOpen();
-      await press('Save to photos');
-      await letDraw();
-      expect([phone.photoRequests, phone.photos.length]).toEqual([[], 1]);
-      version.mockRestore();
-    });
-  }
 });

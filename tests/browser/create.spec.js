@@ -1,4 +1,4 @@
-import { readQrPng, textsIn } from './support/decoders';
+import { pixelsOf, readQrPng, textsIn } from './support/decoders';
 import { dataUri } from './support/driver';
 import { expect, qr, test } from './support/fixtures';
 import { MAX_PAYLOAD } from '../../constants/limits';
@@ -97,7 +97,7 @@ test('every allowed pair of colours decodes, and the others are refused', async 
       expect
         .soft(await textsIn(png), `${front} on ${back}`)
         .toEqual(['https://example.org/colours']);
-      const { pixel } = readQrPng(png);
+      const pixel = pixelsOf(png);
       expect([pixel(125, 125), pixel(0, 0)]).toEqual([ink, paper]);
     }
   }

@@ -115,10 +115,12 @@ test('check 11: offline after loading, scanning, editing, creating and exporting
   await app.goTo('Create');
   await app.field('Text').fill('made offline');
   await app.button('Save').click();
-  await expect(app.row('made offline')).toBeVisible();
+  await app.row('made offline').click();
+  await app.button('Save to photos').waitFor();
   expect(readQrPng((await app.download(() => app.button('Share').click())).bytes).text).toBe(
     'made offline',
   );
+  await app.button('Back').click();
   expect(await app.exportAll()).toMatchObject([{ text: 'offline', note: 'no signal' }]);
 });
 

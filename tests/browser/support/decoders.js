@@ -14,12 +14,18 @@ export const bytesOf = (dataUri) => Buffer.from(dataUri.split(',')[1], 'base64')
 export const textsIn = async (bytes) =>
   (await readBarcodes(bytes, { textMode: 'Plain' })).map((result) => result.text);
 
+const pixelReader =
+  ({ width, data }) =>
+  (x, y) =>
+    `#${data.toString('hex', (y * width + x) * 4, (y * width + x) * 4 + 3).toUpperCase()}`;
+
+/** Returns `pixel(x, y)`, which gives a PNG's colour there as #RRGGBB. */
+export const pixelsOf = (bytes) => pixelReader(PNG.sync.read(bytes));
+
 /** With jsQR, which shares no code with the app's encoder or decoder. */
 export function readQrPng(bytes) {
   const { width, height, data } = PNG.sync.read(bytes);
   const found = jsQR(new Uint8ClampedArray(data), width, height);
-  const pixel = (x, y) =>
-    `#${data.toString('hex', (y * width + x) * 4, (y * width + x) * 4 + 3).toUpperCase()}`;
   const modulePixels = found && width / (17 + 4 * found.version + 8);
-  return { text: found?.data, width, height, pixel, modulePixels };
+  return { text: found?.data, width, height, pixel: pixelReader({ width, data }), modulePixels };
 }
