@@ -3,9 +3,14 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const common = {
   // These ship only as ES modules.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(p-timeout|@exodus/bytes|saxen|'),
+    pattern.replace('(?!(', '(?!(p-timeout|hucre|@exodus/bytes|saxen|'),
   ),
-  moduleNameMapper: { '^expo-file-system$': '<rootDir>/tests/support/expoFileSystem.js' },
+  transform: { '\\.mjs$': 'babel-jest' },
+  moduleNameMapper: {
+    '^expo-file-system$': '<rootDir>/tests/support/expoFileSystem.js',
+    // As metro.config.js has it.
+    '^hucre/xlsx$': '<rootDir>/node_modules/hucre/dist/xlsx/stream-writer.mjs',
+  },
 };
 
 const phone = (platform) => ({
@@ -23,6 +28,7 @@ module.exports = {
       ...common,
       displayName: 'core',
       testEnvironment: 'node',
+      transform: { '\\.m?js$': 'babel-jest' },
       testMatch: ['<rootDir>/tests/core/*.test.js'],
     },
     phone('ios'),

@@ -1,9 +1,14 @@
 // Joins the parts of the app that need no React: for the app, the tests and the benchmark alike.
 import { createCodeLibrary } from '../creating';
+import { CODE_TYPES } from '../creating/codeTypes';
+import { drawingOf } from '../creating/drawing';
 import { openStore } from '../database';
 import { createExporter } from '../exchange/exporting';
+import { createImporter } from '../exchange/importing';
 import { createHistory } from '../history';
 import { startScanner } from '../scanning/scanner';
+
+const isSoundCode = (code) => Object.hasOwn(CODE_TYPES, code.type) && drawingOf(code) !== null;
 
 /**
  * `devices` is what the core needs of a phone. Each is described in its file in services/:
@@ -19,6 +24,7 @@ export async function createCore({ connection, settings, devices, clock, newId, 
     history,
     scanner: await startScanner({ ...parts, history }),
     exporter: createExporter({ ...parts, history }),
+    importer: createImporter({ ...parts, isSoundCode }),
     codes: createCodeLibrary(parts),
   };
 }

@@ -8,6 +8,7 @@ import { createDeletionStore, DELETION_STEPS } from './deleting';
 import { eraseHistory } from './erase';
 import { createListStore, LIST_STEPS } from './lists';
 import { createListTotalsStore } from './listTotals';
+import { createMergeStore } from './merge';
 import { prepareDatabase } from './migrations';
 import { createQueue } from './queue';
 import { createScanStore } from './scans';
@@ -38,6 +39,7 @@ export async function openStore(connection, newId, onProgress) {
     deleting: createDeletionStore(access),
     lists: createListStore(access),
     listTotals: createListTotalsStore(access),
+    merge: createMergeStore(access),
     codes: createCodeStore(access),
     erase: () => write('counts', eraseHistory),
     /**

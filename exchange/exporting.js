@@ -1,68 +1,129 @@
-// Getting scans out: as CSV, as totals and as text.
+// Getting scans out: as spreadsheets, CSV, text and archives.
+// A scope is `{ sessionIds }` or `{ listId }`; Scans CSV also takes `{ seqs }`, or `{}` for all.
+import { writeCsv } from './csv';
+import { followProgress } from './pacing';
+import {
+  fieldsOf,
+  scansCsvColumns,
+  scansSheetColumns,
+  TOTALS_CSV_COLUMNS,
+  totalsSheetColumns,
+} from './tables';
+import { MAX_SHEET_ROWS } from '../constants/exchange';
 import { MAX_LENGTH } from '../constants/limits';
 import { t } from '../locales';
-import { writeCsv } from './csv';
 import { UserError } from '../utils/errors';
-import { fileStamp, isoTime } from '../utils/times';
+import { fileStamp } from '../utils/times';
 
-const SCAN_COLUMNS = ['scannedAt', 'format', 'text', 'note', 'latitude', 'longitude', 'edited'];
-const TOTAL_COLUMNS = ['format', 'text', 'count', 'firstAt', 'lastAt'];
-const TOTALS_PER_WRITE = 1000;
+const LINES_PER_CHUNK = 500;
 const NAME_LENGTH = 40;
 
-const scanRow = (scan) => [
-  isoTime(scan.scannedAt),
-  scan.format,
-  scan.text,
-  scan.note,
-  scan.latitude,
-  scan.longitude,
-  Boolean(scan.edited),
-];
-
-const totalRow = (total) => [
-  total.format,
-  total.text,
-  total.total,
-  isoTime(total.firstAt),
-  isoTime(total.lastAt),
-];
+/** The table does not fit in a sheet. The CSV has no such limit. */
+export class TooManyRowsError extends UserError {}
 
 /** A scan's current text, with its note on a second line. */
 export const scanAsText = ({ text, note }) => (note ? `${text}\n${note}` : text);
 
-export function createExporter({ store, history, files, clock }) {
-  function fileName(kind, sessionName) {
-    const words = sessionName?.match(/[\p{L}\p{M}\p{N}]+/gu)?.join('-') ?? '';
-    const title = Array.from(words).slice(0, NAME_LENGTH).join('');
-    return `${[kind, title, fileStamp(clock.wall())].filter(Boolean).join('-')}.csv`;
+const sumOf = (sessions, name) => sessions.reduce((sum, session) => sum + session[name], 0);
+
+const linesTable = (columns, lines) => ({
+  columns,
+  size: lines.length,
+  async read(onRecords) {
+    for (let done = 0; done < lines.length; done += LINES_PER_CHUNK)
+      await onRecords(lines.slice(done, done + LINES_PER_CHUNK), { done, total: lines.length });
+  },
+});
+
+// The libraries behind these are loaded on first use.
+function writeSheet(job, table) {
+  if (table.size > MAX_SHEET_ROWS)
+    throw new TooManyRowsError(t('share.tooManyRows', { rows: table.size, limit: MAX_SHEET_ROWS }));
+  return require('./xlsx').writeXlsx(job, table);
+}
+const writeArchive = (...values) => require('./archive/writing').writeArchive(...values);
+
+export function createExporter({ store, history, files, settings, clock }) {
+  /** `name` is that of the scope's list, or the one that all its sessions have; else null. */
+  async function describe(scope) {
+    const sessions = scope.seqs ? [] : await store.batches.sessions(scope);
+    const list = scope.listId && (await store.lists.get(scope.listId));
+    const names = new Set(scope.sessionIds ? sessions.map((session) => session.name) : []);
+    const name = list?.name ?? (names.size === 1 ? [...names][0] : null);
+    return { name, sessions, scans: scope.seqs?.length ?? sumOf(sessions, 'count') };
   }
 
+  async function startJob(kind, scope, options) {
+    const { name, ...described } = await describe(scope);
+    const words = name?.match(/[\p{L}\p{M}\p{N}]+/gu)?.join('-') ?? '';
+    const title = Array.from(words).slice(0, NAME_LENGTH).join('');
+    const time = clock.wall();
+    const fileName = [kind, title, fileStamp(time)].filter(Boolean).join('-');
+    return { ...described, files, time, name: fileName, pace: followProgress(options) };
+  }
+
+  const scansTable = (scope, columns) => ({
+    columns,
+    read: (onRecords) => store.batches.read(scope, fieldsOf(columns), onRecords),
+  });
+
+  async function hasQuantities(scope, { sessions, scans, pace }) {
+    if (!scope.seqs) return sumOf(sessions, 'items') > scans;
+    let found = false;
+    await store.batches.read(scope, ['quantity'], (rows) => {
+      found ||= rows.some((row) => row.quantity > 1);
+      return pace();
+    });
+    return found;
+  }
+
+  // Each resolves to a temporary file. `options` may hold `onProgress` and `signal`.
   return {
-    scansCsv: (scope, { sessionName, onProgress } = {}) =>
-      writeCsv({ files, name: fileName('scans', sessionName), columns: SCAN_COLUMNS }, (addRows) =>
-        store.batches.read(scope, SCAN_COLUMNS, async (scans, progress) => {
-          await addRows(scans.map(scanRow));
-          onProgress?.(progress);
-        }),
-      ),
+    describe,
 
-    totalsCsv: (sessionId, { sessionName, onProgress } = {}) =>
-      writeCsv(
-        { files, name: fileName('totals', sessionName), columns: TOTAL_COLUMNS },
-        async (addRows) => {
-          const totals = await history.totals({ sessionIds: [sessionId] }, { onProgress });
-          for (let start = 0; start < totals.length; start += TOTALS_PER_WRITE) {
-            await addRows(totals.slice(start, start + TOTALS_PER_WRITE).map(totalRow));
-          }
-        },
-      ),
+    async scansCsv(scope, options) {
+      const job = await startJob('scans', scope, options);
+      const columns = scansCsvColumns({ withQuantity: await hasQuantities(scope, job) });
+      return writeCsv(job, scansTable(scope, columns));
+    },
 
-    async sessionText(sessionId) {
+    async scansSheet(scope, options) {
+      const job = await startJob('scans', scope, options);
+      const table = scansTable(scope, scansSheetColumns(job.sessions));
+      return writeSheet(job, { ...table, sheet: t('share.sheets.scans'), size: job.scans });
+    },
+
+    /** Only what was scanned, also for a list. */
+    async totalsCsv(scope, options) {
+      const job = await startJob('totals', scope, options);
+      const sessionIds = job.sessions.map((session) => session.id);
+      const lines = await history.totals({ sessionIds }, options);
+      return writeCsv(job, linesTable(TOTALS_CSV_COLUMNS, lines));
+    },
+
+    async totalsSheet(scope, options) {
+      const job = await startJob('totals', scope, options);
+      const lines = await history.totals(scope, { ...options, detailed: true });
+      const columns = totalsSheetColumns(job.sessions, { isList: Boolean(scope.listId) });
+      return writeSheet(job, { ...linesTable(columns, lines), sheet: t('share.sheets.totals') });
+    },
+
+    withPhotos: async (scope, options) =>
+      writeArchive(await startJob('scans', scope, options), { store, scope }),
+
+    backup: async (options) =>
+      writeArchive(await startJob('backup', {}, options), {
+        store,
+        scope: {},
+        settings: settings.getState(),
+      }),
+
+    /** Resolves to the text itself. */
+    async text(scope) {
       let text = '';
-      await store.batches.read({ sessionIds: [sessionId] }, ['text', 'note'], (scans) => {
+      await store.batches.read(scope, ['text', 'note'], (scans) => {
         text += `${scans.map(scanAsText).join('\n')}\n`;
-        if (text.length > MAX_LENGTH.sharedText) throw new UserError(t('errors.textTooLong'));
+        if (text.length > MAX_LENGTH.sharedText) throw new UserError(t('share.textTooLong'));
       });
       return text.slice(0, -1);
     },

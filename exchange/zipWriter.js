@@ -138,7 +138,7 @@ export function writeZip({ files, name, time, pace }, fill) {
   const scratches = [];
   async function openScratch() {
     const scratch = await openOutput(files, `${name}.part${scratches.length}`);
-    scratches.push(scratch);
+    scratches.push(scratch.file);
     return scratch;
   }
   return writeOutput(files, name, async (output) => {
@@ -147,7 +147,7 @@ export function writeZip({ files, name, time, pace }, fill) {
       await fill(zip);
       await zip.finish();
     } finally {
-      await Promise.all(scratches.map(({ file }) => removeOutput(file)));
+      await Promise.all(scratches.map(removeOutput));
     }
   });
 }

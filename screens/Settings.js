@@ -1,6 +1,7 @@
 // The Settings tab.
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import BackupCard from '../components/exchange/BackupCard';
 import AboutCard from '../components/settings/AboutCard';
 import DuplicatesCard from '../components/settings/DuplicatesCard';
 import FormatsCard from '../components/settings/FormatsCard';
@@ -23,6 +24,7 @@ export default function Settings() {
           <DuplicatesCard />
           <ScanningCard />
           <FormatsCard />
+          <BackupCard />
           <HistoryCard />
           <AboutCard />
         </View>

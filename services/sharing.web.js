@@ -1,4 +1,4 @@
-// In the browser, sharing is a download.
+// In the browser, sharing and saving are downloads.
 const KEPT_FOR_MS = 60 * 1000;
 
 export async function shareFile({ name, parts }) {
@@ -10,3 +10,5 @@ export async function shareFile({ name, parts }) {
 }
 
 export const shareText = (text) => shareFile({ name: 'scan.txt', parts: [text] });
+
+export const pickFolder = async () => shareFile;

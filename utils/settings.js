@@ -7,7 +7,7 @@ import { MAX_WINDOW_SEC } from '../constants/limits';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'];
 export const AIM_CHOICES = ['guide', 'crosshair', 'all'];
-const LATEST_TIME = Date.UTC(2200, 0);
+export const LATEST_TIME = Date.UTC(2200, 0);
 
 const seconds = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_WINDOW_SEC));
 

@@ -1,8 +1,97 @@
 // Files that leave the app and come into it: tables, archives and backups.
+const AGAIN = 'Ask for a fresh copy.';
+
 export default {
   files: {
     size: { kilobytes: '{size} KB', megabytes: '{size} MB', gigabytes: '{size} GB' },
     tooLarge: 'This file is {size}. The limit is {limit}.',
     noRoom: 'This needs about {needed} of free space, and {free} is left. Free some and try again.',
+  },
+  share: {
+    title: 'Share {name}',
+    choices: {
+      totalsSheet: { label: 'Totals spreadsheet', hint: 'Each code and its count, for Excel' },
+      scansSheet: { label: 'Scans spreadsheet', hint: 'Every scan, with its time, note and place' },
+      totalsCsv: { label: 'Totals CSV', hint: 'The counts, for a stock system' },
+      scansCsv: { label: 'Scans CSV', hint: 'Every scan, for another program' },
+      text: { label: 'Text', hint: 'Codes and notes, for a message' },
+      withPhotos: { label: 'With photos', hint: 'A ZIP, for a colleague or another phone' },
+    },
+    sheets: { totals: 'Totals', scans: 'Scans' },
+    working: 'Exporting',
+    nothing: 'There are no scans to export yet.',
+    textTooLong: 'This is too long to share as text. Share it as CSV.',
+    tooManyRowsTitle: 'Too many rows for a spreadsheet',
+    tooManyRows: 'This has {rows} rows, and a sheet holds {limit}. A CSV has no limit.',
+  },
+  backup: {
+    heading: 'Backup',
+    action: 'Back up everything',
+    never: 'No backup has been made yet',
+    last: 'Last made {time}',
+    holds: 'One ZIP file with your scans, photos, lists, created codes and settings.',
+    notEncrypted:
+      'The file is not encrypted. Anyone who has it can read everything in it, places and Wi-Fi passwords included.',
+    saveToFolder: 'Save to a folder',
+    working: 'Backing up',
+    failed: 'Could not back up',
+    saved: 'Backup saved',
+  },
+  archive: {
+    action: 'Import an archive',
+    hint: 'Add a backup, or another phone’s scans',
+    checking: 'Checking the archive',
+    importing: 'Importing',
+    confirm: 'Import',
+    notImported: 'Nothing was imported',
+    unfinished: 'The import did not finish. Import the archive again to complete it',
+    stopped: 'Import stopped. Import the archive again to complete it.',
+    done: { one: 'Imported, with 1 new scan', other: 'Imported, with {count} new scans' },
+    doneNoScans: 'Imported, with no new scans',
+    facts: { made: 'Made', holds: 'Holds', adds: 'New here', edits: 'Edits' },
+    scansIn: '{scans} in {sessions}',
+    photos: { one: '1 photo', other: '{count} photos' },
+    lists: { one: '1 list', other: '{count} lists' },
+    codes: { one: '1 created code', other: '{count} created codes' },
+    noNewScans: 'No new scans',
+    edited: { one: '1 scan gets a later edit', other: '{count} scans get a later edit' },
+    deletesNothing: 'Nothing on this phone is deleted.',
+    takesSettings: 'This app has no history, so it takes the archive’s settings.',
+    keepsSettings: 'Your settings stay as they are.',
+    underList: {
+      one: 'Put its session under {name}',
+      other: 'Put its {count} sessions under {name}',
+    },
+    underListHint: 'The scans then count against the list in use.',
+    restore: { one: 'Bring back 1 deleted scan', other: 'Bring back {count} deleted scans' },
+    restoreHint: {
+      one: 'You deleted it here. With this off, it stays deleted.',
+      other: 'You deleted them here. With this off, each stays deleted.',
+    },
+    refused: {
+      notZip:
+        'This file is not an archive. Choose a ZIP made by With photos or Back up everything.',
+      notOurs:
+        'This ZIP is not an archive of this app. Choose one made by With photos or Back up everything.',
+      cutShort: `This archive is damaged: it is cut short, as when a transfer stops early. ${AGAIN}`,
+      damaged: `This archive is damaged: part of it differs from what was written. ${AGAIN}`,
+      altered: `This archive is damaged or altered: one of its files was changed, added or removed. ${AGAIN}`,
+      badRecord: 'This archive holds a record that the app cannot take: line {line} of {path}.',
+      newer: 'This archive is from a newer version of the app. Update the app to import it.',
+      encrypted: 'This ZIP has a password. Unzip it, and zip it again with none.',
+      unsupported:
+        'This ZIP is packed in a way that the app cannot read. Use the original archive.',
+      inflates: 'This archive unpacks to more than {limit}, the limit for a file of its size.',
+      largeImage: 'This archive holds an image past the limit of {limit}.',
+      tooMany: {
+        files: 'This archive is past the limit of {limit} files.',
+        scans: 'This archive is past the limit of {limit} scans.',
+        sessions: 'This archive is past the limit of {limit} sessions.',
+        lists: 'This archive is past the limit of {limit} lists.',
+        entries: 'This archive holds a list past the limit of {limit} codes.',
+        codes: 'This archive is past the limit of {limit} created codes.',
+        settings: 'This archive is past the limit of {limit} settings.',
+      },
+    },
   },
 };

@@ -35,7 +35,9 @@ describe('export', () => {
     });
     await rig.store.scans.edit(second.id, { text: '=1+2', note: '@x\ny' }, 0);
 
-    const file = await rig.exporter.scansCsv({}, { sessionName: ' Aisle/4: Süd ' });
+    const [{ id }] = rig.sessions();
+    await rig.store.sessions.rename(id, ' Aisle/4: Süd ', 0);
+    const file = await rig.exporter.scansCsv({ sessionIds: [id] });
     const time = /2026-03-14T19:02:00[+-]\d\d:\d\d/g;
     expect(file.name).toBe('scans-Aisle-4-Süd-2026-03-14-190200.csv');
     expect(disk.read(file.uri).toString().replace(time, 'T')).toBe(
@@ -125,7 +127,9 @@ describe('export', () => {
     await rig.wait(MINUTE);
     await saveTexts(rig, ['bolt']);
     await rig.store.scans.edit(typo.id, { text: 'bolt', note: '' }, 0);
-    expect(await rig.exported(rig.exporter.totalsCsv(rig.sessions()[0].id))).toEqual([
+    expect(
+      await rig.exported(rig.exporter.totalsCsv({ sessionIds: [rig.sessions()[0].id] })),
+    ).toEqual([
       {
         format: 'qr',
         text: 'bolt',
@@ -140,7 +144,9 @@ describe('export', () => {
   test('a session too long for shared text is refused with the way out', async () => {
     const rig = await startRig({ inMemory: true });
     await saveTexts(rig, numbered(20, 'x'.repeat(7000)));
-    await expect(rig.exporter.sessionText(rig.sessions()[0].id)).rejects.toThrow('Share it as CSV');
+    await expect(rig.exporter.text({ sessionIds: [rig.sessions()[0].id] })).rejects.toThrow(
+      'Share it as CSV',
+    );
   });
 });
 

@@ -55,7 +55,7 @@ test('a stocktake of 3,000 items is one session whose exported totals are the tr
 
   expect([undos, Object.keys(truth).length, rig.state().session.items]).toEqual([20, 400, 3000]);
   expect(rig.sessions()).toMatchObject([{ items: 3000 }]);
-  const totals = await rig.exported(rig.exporter.totalsCsv(rig.sessions()[0].id));
+  const totals = await rig.exported(rig.exporter.totalsCsv({ sessionIds: [rig.sessions()[0].id] }));
   expect(Object.fromEntries(totals.map(({ text, count }) => [text, Number(count)]))).toEqual(truth);
 });
 

@@ -1,0 +1,119 @@
+// The steps of importing an archive. Each is one short turn of the queue, and deletes nothing.
+import { ROWS_PER_STEP } from './chores';
+import { outranks } from './mergeRules';
+import { addScans, IN_IDS, OWN_LIST, planScans } from './mergeScans';
+import { bestEffort } from '../utils/bestEffort';
+
+const CODE_COLUMNS = [
+  'id',
+  'type',
+  'fields',
+  'payload',
+  'label',
+  'fgColor',
+  'bgColor',
+  'ecLevel',
+  'imagePath',
+  'createdAt',
+  'updatedAt',
+];
+
+const PUT_CODE = `
+  INSERT INTO createdCodes (${CODE_COLUMNS.join()}) VALUES (${CODE_COLUMNS.map((name) => `$${name}`).join()})
+  ON CONFLICT (id) DO UPDATE SET ${CODE_COLUMNS.map((name) => `${name} = $${name}`).join()}`;
+
+const storedCode = (code) => ({ ...code, fields: JSON.stringify(code.fields) });
+
+/** A session that is open here stays open, and one with a list here keeps it. */
+async function updateSession(db, theirs) {
+  const ours = await db.first('SELECT * FROM sessions WHERE id = $id', theirs);
+  if (!ours) return;
+  if (outranks('session', theirs, ours))
+    await db.run('UPDATE sessions SET name = $name, updatedAt = $updatedAt WHERE id = $id', theirs);
+  if (ours.endedAt === null) return;
+  if (theirs.endedAt > ours.endedAt)
+    await db.run('UPDATE sessions SET endedAt = $endedAt WHERE id = $id', theirs);
+  if (theirs.listId && !ours.listId && theirs.updatedAt >= ours.updatedAt)
+    await db.run(`UPDATE sessions SET listId = ${OWN_LIST} WHERE id = $id`, theirs);
+}
+
+export function createMergeStore({ enqueue, notify, chores }) {
+  // Screens are told once, by `finish`: reading them again after each step would slow the import.
+  const step = (work) => enqueue((db) => db.transaction(() => work(db)));
+
+  return {
+    isEmpty: async () => !(await enqueue((db) => db.first('SELECT 1 FROM sessions LIMIT 1'))),
+
+    plan: (scans) => enqueue((db) => planScans(db, scans)),
+
+    /** How many of these sessions are not here, or are under no list here. */
+    async countUnlisted(sessionIds) {
+      let count = sessionIds.length;
+      for (let start = 0; start < sessionIds.length; start += ROWS_PER_STEP) {
+        const ids = JSON.stringify(sessionIds.slice(start, start + ROWS_PER_STEP));
+        const sql = `SELECT count(listId) AS listed FROM sessions WHERE id ${IN_IDS}`;
+        count -= (await enqueue((db) => db.first(sql, { ids }))).listed;
+      }
+      return count;
+    },
+
+    addScans: (scans, options) => step((db) => addScans(db, scans, options)),
+
+    updateSessions: (sessions) =>
+      step(async (db) => {
+        for (const session of sessions) await updateSession(db, session);
+      }),
+
+    /** False if the list is not here. */
+    updateList: (list) =>
+      enqueue(async (db) => {
+        const ours = await db.first('SELECT * FROM lists WHERE id = $id AND ready', list);
+        if (ours && outranks('list', list, ours)) {
+          await db.run(
+            'UPDATE lists SET name = $name, usedOnce = $usedOnce, updatedAt = $updatedAt WHERE id = $id',
+            list,
+          );
+        }
+        return Boolean(ours);
+      }),
+
+    async wantsCode(code) {
+      const ours = await enqueue((db) =>
+        db.first('SELECT * FROM createdCodes WHERE id = $id', code),
+      );
+      return !ours || outranks('code', storedCode(code), ours);
+    },
+
+    putCode: (code) => enqueue((db) => db.run(PUT_CODE, storedCode(code))),
+
+    photosOf: (ids) =>
+      enqueue((db) =>
+        db.all(`SELECT id, thumbnailPath FROM scans WHERE id ${IN_IDS}`, {
+          ids: JSON.stringify(ids),
+        }),
+      ),
+
+    /** Each is `{ id, path }`. Resolves to the paths of those whose scan has gone meanwhile. */
+    attachPhotos: (photos) =>
+      step(async (db) => {
+        const attached = await db.all(
+          `UPDATE scans SET thumbnailPath = value FROM json_each($paths)
+          WHERE scans.id = key RETURNING thumbnailPath`,
+          { paths: JSON.stringify(Object.fromEntries(photos.map(({ id, path }) => [id, path]))) },
+        );
+        const paths = new Set(attached.map((row) => row.thumbnailPath));
+        // The photo of a scan that is brought back may still be waiting for removal.
+        await db.run(`DELETE FROM discardedFiles WHERE path ${IN_IDS}`, {
+          ids: JSON.stringify([...paths]),
+        });
+        return photos.map((photo) => photo.path).filter((path) => !paths.has(path));
+      }),
+
+    /** Counts sessions under their new lists, and tells the screens. It never fails. */
+    async finish() {
+      await bestEffort('unfinishedWork', () => chores.finish());
+      notify('counts');
+      notify('codes');
+    },
+  };
+}
