@@ -45,5 +45,3 @@ export const DISPLAY = {
   progressDelay: 300,
   searchDelay: 200,
 };
-
-export const SWEEP = { delay: 10 * SECOND, pause: 50 };

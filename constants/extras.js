@@ -25,5 +25,6 @@ export const EXTRAS = {
 
   // The user can neither notice nor mend these.
   release: NEVER,
+  reserve: NEVER,
   systemTheme: NEVER,
 };

@@ -10,12 +10,12 @@ export { useCore };
 
 export const useScannerState = (select) => useStore(useCore().scanner.state, select);
 
-/** `fallback` is drawn while there is no core. */
+/** `fallback` is drawn while there is no core. A new core starts the screens anew. */
 export function CoreProvider({ fallback, children }) {
   const core = useStore(runtime, (state) => state.core);
   if (!core) return fallback;
   return (
-    <Context value={core}>
+    <Context key={core.key} value={core}>
       <QueryClientProvider client={core.queries}>{children}</QueryClientProvider>
     </Context>
   );

@@ -7,15 +7,15 @@ import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import { loadSettings } from './settingsStore';
-import { TIMEOUTS } from '../constants/durations';
-import { createCore } from '../core/index';
+import { launchCore } from '../core/launch';
+import { checkRebuild } from '../core/rebuild';
 import { deviceClock } from '../services/clock';
+import { databaseFile } from '../services/databaseFile';
 import { files } from '../services/files';
 import { makeThumbnail } from '../services/imaging';
 import { position } from '../services/position';
 import { createSignal } from '../services/signal';
 import { openConnection, retryOpening } from '../services/sqlite';
-import { withTimeout } from '../utils/async';
 import { bestEffort } from '../utils/bestEffort';
 
 // Without networkMode, the library would pause these local queries whenever the device is offline.
@@ -26,40 +26,40 @@ const QUERY_DEFAULTS = {
   refetchOnWindowFocus: false,
 };
 
-/** With no `core`, either `error` says why it did not start, or it is starting, with `progress`. */
+/**
+ * With no `core`, either `error` says why it did not start, or it is starting. If that takes long,
+ * `job` and `progress` are those of launchCore. `rebuilt` is its result, until the user is told.
+ */
 export const runtime = createStore(() => ({
   started: false,
   settings: null,
   core: null,
   error: null,
+  job: null,
   progress: null,
+  rebuilt: null,
 }));
 
-async function openCore() {
-  const connection = await withTimeout(openConnection, TIMEOUTS.databaseOpen);
+async function startCore(job = null) {
+  const { core: running, settings } = runtime.getState();
+  const session = running?.scanner.state.getState().session;
+  runtime.setState({ core: null, error: null, job, progress: null });
   try {
-    return await createCore({
-      connection,
-      settings: runtime.getState().settings,
-      devices: { files, position, signal: createSignal(), makeThumbnail },
+    await running?.store.close();
+    const { rebuilt, ...core } = await launchCore({
+      job,
+      openConnection,
+      settings,
+      devices: { files, databaseFile, position, signal: createSignal(), makeThumbnail },
       clock: deviceClock,
       newId: randomUUID,
-      onProgress: (progress) => runtime.setState({ progress }),
+      onProgress: (current, progress) => runtime.setState({ job: current, progress }),
     });
-  } catch (error) {
-    await bestEffort('afterFailure', () => connection.closeAsync());
-    throw error;
-  }
-}
-
-async function startCore() {
-  runtime.setState({ error: null, progress: null });
-  try {
-    const core = await openCore();
+    // A rescue in the middle of a count must not split it.
+    if (session) await bestEffort('counter', () => core.scanner.continueSession(session.id));
     const queries = new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } });
     core.store.onChange(() => queries.invalidateQueries({ queryKey: ['stored'] }));
-    core.history.sweep();
-    runtime.setState({ core: { ...core, queries } });
+    runtime.setState({ core: { ...core, queries, key: randomUUID() }, rebuilt });
   } catch (error) {
     runtime.setState({ error });
   }
@@ -80,6 +80,10 @@ export async function startRuntime() {
   await startCore();
 }
 
-export const retryStart = () => retryOpening(startCore);
+export const retryStart = () => retryOpening(() => startCore());
 
-export const rescueHistory = retryStart;
+/** Takes the screens away until the job of core/rebuild.js is done. Throws if it cannot start. */
+export async function rebuildDatabase(job) {
+  await checkRebuild(job, { files, databaseFile });
+  await startCore(job);
+}

@@ -7,18 +7,20 @@ import { createExporter } from '../exchange/exporting';
 import { createImporter } from '../exchange/importing';
 import { createHistory } from '../history';
 import { startScanner } from '../scanning/scanner';
+import { bestEffort } from '../utils/bestEffort';
 
 const isSoundCode = (code) => Object.hasOwn(CODE_TYPES, code.type) && drawingOf(code) !== null;
 
 /**
  * `devices` is what the core needs of a phone. Each is described in its file in services/:
- * `files`, `position`, `signal(outcome, settings)` and `makeThumbnail(still, bounds)`.
+ * `files`, `databaseFile`, `position`, `signal(outcome, settings)` and `makeThumbnail(still, bounds)`.
  * `clock` gives `wall()` and `monotonic()`; `settings` gives `getState()` and `change(values)`.
  */
 export async function createCore({ connection, settings, devices, clock, newId, onProgress }) {
-  const store = await openStore(connection, newId, onProgress);
+  const store = await openStore(connection, { newId, devices, onProgress });
   const parts = { store, settings, devices, files: devices.files, clock, newId };
   const history = createHistory(parts);
+  await bestEffort('unfinishedWork', () => history.finishErasing(onProgress));
   return {
     store,
     history,

@@ -16,10 +16,13 @@ export const addChore = (db, kind, target = null, total = 0) =>
  * Fewer than that ends the chore.
  */
 export function createChores({ enqueue, notify }, steps) {
+  // Delete all history notes its parts in the same table, and does them itself.
+  const kinds = Object.keys(steps).map((kind) => `'${kind}'`);
+  const nextChore = `SELECT * FROM chores WHERE kind IN (${kinds}) ORDER BY seq LIMIT 1`;
   let running = Promise.resolve();
 
   async function takeStep(db) {
-    const chore = await db.first('SELECT * FROM chores ORDER BY seq LIMIT 1');
+    const chore = await db.first(nextChore);
     if (!chore) return null;
     return db.transaction(async () => {
       const rows = await steps[chore.kind](db, chore);

@@ -2,7 +2,7 @@
 
 const parsed = (row) => row && { ...row, fields: JSON.parse(row.fields) };
 
-export function createCodeStore({ enqueue, write }) {
+export function createCodeStore({ enqueue, write, evenWhenFull }) {
   return {
     list: () =>
       enqueue(async (db) =>
@@ -29,7 +29,8 @@ export function createCodeStore({ enqueue, write }) {
         ),
       ),
 
-    remove: (id) =>
+    remove: evenWhenFull((id) =>
       write('codes', (db) => db.run('DELETE FROM createdCodes WHERE id = $id', { id })),
+    ),
   };
 }

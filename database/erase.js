@@ -1,11 +1,21 @@
-// Delete all history.
+// The database's part of Delete all history. One commit empties it and notes what is left to do,
+// so that the next launch can finish after a kill.
+import { addChore } from './chores';
 
 const TABLES = 'scans sessions totals entries lists deletedScans scansToDelete chores'.split(' ');
 
-/** Empties history, and leaves none of its text in the database's files. */
-export async function eraseHistory(db) {
-  // With no trigger, foreign key or zeroing in the way, SQLite drops whole tables at once and
-  // needs almost no free space for it. VACUUM then removes the pages themselves.
+/** Kinds of chore: the files that history had, and its text on pages that are no longer in use. */
+export const ERASURE = { files: 'eraseFiles', text: 'eraseText' };
+
+export async function noteErasure(db) {
+  for (const kind of Object.values(ERASURE)) await addChore(db, kind);
+}
+
+const markDone = (db, kind) => db.run('DELETE FROM chores WHERE kind = $kind', { kind });
+
+// With no trigger, foreign key or zeroing in the way, SQLite drops whole tables at once and needs
+// almost no free space for it.
+async function emptyTables(db) {
   const triggers = await db.all("SELECT name, sql FROM sqlite_schema WHERE type = 'trigger'");
   const statements = [
     ...triggers.map(({ name }) => `DROP TRIGGER ${name}`),
@@ -14,9 +24,36 @@ export async function eraseHistory(db) {
   ];
   await db.exec('PRAGMA foreign_keys = OFF; PRAGMA secure_delete = OFF');
   try {
-    await db.transaction(() => db.exec(statements.join(';')));
+    await db.transaction(async () => {
+      await db.exec(statements.join(';'));
+      await noteErasure(db);
+    });
   } finally {
     await db.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
   }
-  await db.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
 }
+
+async function dropUnusedPages(db) {
+  await db.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
+  await markDone(db, ERASURE.text);
+}
+
+export const createErasureStore = ({ enqueue, write, evenWhenFull }) => ({
+  hasRecords: () =>
+    enqueue(async (db) =>
+      Boolean(await db.first('SELECT 1 FROM sessions UNION ALL SELECT 1 FROM lists LIMIT 1')),
+    ),
+
+  begin: evenWhenFull(() => write('counts', emptyTables)),
+
+  /** `{ files, text }`: what is left to do. */
+  async unfinished() {
+    const chores = await enqueue((db) => db.all('SELECT DISTINCT kind FROM chores'));
+    const has = (kind) => chores.some((chore) => chore.kind === kind);
+    return { files: has(ERASURE.files), text: has(ERASURE.text) };
+  },
+
+  filesAreGone: evenWhenFull(() => enqueue((db) => markDone(db, ERASURE.files))),
+
+  removeText: evenWhenFull(() => enqueue(dropUnusedPages)),
+});

@@ -1,7 +1,10 @@
 // Brings a database to the current format. A released migration is never changed: add one.
+import { t } from '../locales';
 import { insertScans, seqAfter } from './scanRows';
 import { VERSION_1 } from './schema1';
 import { VERSION_2 } from './schema2';
+import { UserError } from '../utils/errors';
+import { DamageError, storageCauseOf } from '../utils/storageErrors';
 
 const SCANS_PER_READ = 500;
 
@@ -37,12 +40,14 @@ async function toVersion2(db, onProgress) {
 
 export const MIGRATIONS = [(db) => db.exec(VERSION_1), toVersion2];
 
-export class NewerDatabaseError extends Error {}
+export function refuseIfNewer(version) {
+  if (version > MIGRATIONS.length) throw new UserError(t('startup.newer'));
+}
 
 /** Sets the connection up and brings the schema to the current version. */
 export async function prepareDatabase(db, onProgress) {
   const { user_version: version } = await db.first('PRAGMA user_version');
-  if (version > MIGRATIONS.length) throw new NewerDatabaseError();
+  refuseIfNewer(version);
 
   await db.exec(`
     PRAGMA busy_timeout = 2000;
@@ -55,8 +60,13 @@ export async function prepareDatabase(db, onProgress) {
     PRAGMA journal_size_limit = 8388608;
   `);
   if (version === MIGRATIONS.length) return;
-  await db.transaction(async () => {
-    for (const migrate of MIGRATIONS.slice(version)) await migrate(db, onProgress);
-    await db.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
-  });
+  try {
+    await db.transaction(async () => {
+      for (const migrate of MIGRATIONS.slice(version)) await migrate(db, onProgress);
+      await db.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+    });
+  } catch (error) {
+    // With no cause outside the file, its content is not what its version says.
+    throw storageCauseOf(error) ? error : new DamageError();
+  }
 }

@@ -2,7 +2,7 @@
 import { t } from '../locales';
 import { files } from './files';
 import { UserError } from '../utils/errors';
-import { storageCauseOf } from '../utils/storageErrors';
+import { storageCauseOf, UnfinishedError } from '../utils/storageErrors';
 
 /** A key under `errors.causes`. */
 export function causeOf(error) {
@@ -12,5 +12,7 @@ export function causeOf(error) {
   return vague && files.isNearlyFull() ? 'full' : cause;
 }
 
-export const explain = (error) =>
-  error instanceof UserError ? error.message : t(`errors.causes.${causeOf(error)}`);
+export function explain(error) {
+  if (error instanceof UnfinishedError) return `${error.message} ${explain(error.cause)}`;
+  return error instanceof UserError ? error.message : t(`errors.causes.${causeOf(error)}`);
+}

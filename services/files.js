@@ -21,7 +21,7 @@ function createFile(...parts) {
   return file;
 }
 
-function withHandle(file, mode, work) {
+export function withHandle(file, mode, work) {
   const handle = file.open(mode);
   try {
     return work(handle);

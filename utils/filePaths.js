@@ -1,4 +1,5 @@
-// Where images live, relative to the documents folder, which iOS moves on an update.
+// The database's name, and where images live, relative to the documents folder, which iOS moves on an update.
+export const DATABASE_NAME = 'history.db';
 export const THUMBNAILS_FOLDER = 'thumbnails';
 export const CODES_FOLDER = 'codes';
 
@@ -6,4 +7,4 @@ export const CODES_FOLDER = 'codes';
 export const thumbnailPathOf = (scanId) =>
   `${THUMBNAILS_FOLDER}/${scanId.slice(0, 2)}/${scanId}.jpg`;
 
-export const scanIdOfThumbnail = (fileName) => fileName.replace(/\.jpg$/, '');
+export const scanIdOfThumbnail = (path) => path.replace(/^.*\/|\.jpg$/g, '');

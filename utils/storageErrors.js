@@ -15,6 +15,14 @@ const CAUSES = {
 /** Damage that SQLite does not call so, such as records that contradict each other. */
 export class DamageError extends Error {}
 
+/** Work that was decided, and that the next launch will finish. Its message is for the user. */
+export class UnfinishedError extends UserError {
+  constructor(message, cause) {
+    super(message);
+    this.cause = cause;
+  }
+}
+
 /** A key of CAUSES, or null. */
 export function storageCauseOf(error) {
   if (error instanceof DamageError) return 'damaged';

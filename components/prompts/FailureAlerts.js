@@ -8,7 +8,6 @@ import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
 import { t } from '../../locales';
 import { causeOf, explain } from '../../services/failures';
 import { failedExtras } from '../../utils/bestEffort';
-import RescueButton from '../storage/RescueButton';
 import AppText from '../ui/AppText';
 
 function titleOf(error) {
@@ -24,7 +23,6 @@ function SaveFailure({ error }) {
       {count > 1 && <AppText tone="danger">{t('saveFailure.unsaved', { count })}</AppText>}
       <AppText>{causeOf(error) === 'full' ? t('saveFailure.freeSpace') : explain(error)}</AppText>
       <AppText tone="muted">{t('saveFailure.paused')}</AppText>
-      <RescueButton error={error} />
     </>
   );
 }
@@ -42,6 +40,7 @@ export default function FailureAlerts() {
     show({
       title: titleOf(error),
       content: <SaveFailure error={error} />,
+      error,
       dismissLabel: t('common.dismiss'),
       lasting: true,
     }).then(scanner.dismissFailure);

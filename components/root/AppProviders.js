@@ -22,6 +22,7 @@ import { SettingsProvider } from '../../contexts/SettingsContext';
 import QrRenderer from '../create/QrRenderer';
 import FailureAlerts from '../prompts/FailureAlerts';
 import PromptLayer from '../prompts/PromptLayer';
+import JobCover from '../storage/JobCover';
 import StartupStatus from '../storage/StartupStatus';
 import DoubleTapGuard from '../ui/DoubleTapGuard';
 
@@ -40,7 +41,7 @@ function Background({ children }) {
 
 // The splash screen stays up until there is something to say.
 function Starting() {
-  const hasNews = useStore(runtime, ({ error, progress }) => Boolean(error || progress));
+  const hasNews = useStore(runtime, ({ error, job }) => Boolean(error || job));
   return (
     hasNews && (
       <Background>
@@ -73,6 +74,7 @@ export default function AppProviders({ children }) {
                 <Background>
                   <PromptLayer>{children}</PromptLayer>
                   <FailureAlerts />
+                  <JobCover />
                 </Background>
               </QrRenderer>
             </PromptProvider>

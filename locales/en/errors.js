@@ -32,13 +32,9 @@ export default {
     paused: 'Scanning is paused until you dismiss this.',
     freeSpace: 'Free some space, then scan again.',
   },
-  storage: {
-    rescue: 'Rescue history',
-  },
   startup: {
     failed: 'History could not be opened',
     untouched: 'Nothing has been deleted. {cause}',
-    updating: 'Updating history for this version',
     newer: 'It was saved by a newer version of this app. Update the app to open it.',
   },
 };

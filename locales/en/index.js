@@ -9,6 +9,7 @@ import history from './history';
 import lists from './lists';
 import scan from './scan';
 import settings from './settings';
+import storage from './storage';
 
 export default {
   ...camera,
@@ -21,4 +22,5 @@ export default {
   ...lists,
   ...scan,
   ...settings,
+  ...storage,
 };

@@ -23,14 +23,6 @@ export default {
     lastFormat: 'At least one format must stay on.',
     history: 'Your history',
     exportAll: 'Export all history',
-    deleteAll: 'Delete all history',
-    deleteAllTitle: 'Delete all history?',
-    deleteAllMessage:
-      'This deletes {scans} in {sessions}, with their photos. Created codes and settings stay.',
-    deleteAllAgainTitle: 'Delete for good?',
-    deleteAllAgainMessage: 'History is in no backup. Unless you exported it, it cannot come back.',
-    deleteAllFinal: 'Delete everything',
-    deletedAll: 'History deleted',
     about: 'About and privacy',
     privacy:
       'No network is used. There are no ads, no accounts and no tracking. Your data leaves this device only when you share, copy or save it.',

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { createCore } from '../../core/index';
+import { databaseFile } from '../../services/databaseFile';
 import { files } from '../../services/files';
 import { DEFAULT_SETTINGS } from '../../utils/settings';
 import { openTestConnection } from '../support/connection';
@@ -142,6 +143,7 @@ export async function startRig({
     }
     const devices = {
       files: rig.files,
+      databaseFile,
       position: rig.position,
       signal: (outcome) => rig.signals.push(outcome),
       makeThumbnail: async (still) => Buffer.from(still.content).toString('base64'),

@@ -5,7 +5,6 @@ import { startBareCore } from '../support/bareCore';
 import { mixedCodes } from '../support/workload';
 
 async function scanForever(path, seed) {
-  writeSync(1, 'started\n');
   const { scanner, scan } = await startBareCore(path);
   scanner.state.subscribe(({ lastScan }, before) => {
     if (lastScan !== before.lastScan) writeSync(1, `${lastScan.id}\n`);

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { openTestConnection } from './connection';
 import { createCore } from '../../core/index';
 import { deviceClock } from '../../services/clock';
+import { databaseFile } from '../../services/databaseFile';
 import { DEFAULT_SETTINGS } from '../../utils/settings';
 
 export async function startBareCore(path, { files, clock = deviceClock } = {}) {
@@ -14,7 +15,7 @@ export async function startBareCore(path, { files, clock = deviceClock } = {}) {
     clock,
     newId: randomUUID,
     settings: { getState: () => values },
-    devices: { files, signal() {} },
+    devices: { files, databaseFile, signal() {} },
   });
   core.scanner.setCamera({});
 

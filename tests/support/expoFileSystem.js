@@ -75,6 +75,15 @@ class Entry {
     return fs.existsSync(this.path);
   }
 
+  async move(target) {
+    mayFail('files');
+    const into = target instanceof Directory && (this instanceof File || target.exists);
+    const place = into ? path.join(target.path, this.name) : target.path;
+    if (fs.existsSync(place)) throw new Error('Destination already exists');
+    fs.renameSync(this.path, place);
+    this.moveTo(place);
+  }
+
   delete() {
     mayFail('files');
     fs.rmSync(this.path, { recursive: true });
@@ -114,14 +123,6 @@ export class File extends Entry {
     mayFail('files');
     const target = path.join(folder.path, path.basename(this.path));
     fs.copyFileSync(this.path, target, fs.constants.COPYFILE_EXCL);
-  }
-
-  async move(target) {
-    mayFail('files');
-    const place = target instanceof Directory ? path.join(target.path, this.name) : target.path;
-    if (fs.existsSync(place)) throw new Error('Destination already exists');
-    fs.renameSync(this.path, place);
-    this.moveTo(place);
   }
 
   open(mode = FileMode.ReadWrite) {

@@ -44,7 +44,7 @@ export function mixedCodes(seed) {
  */
 export async function seedDatabase(path, count, { seed = 1, sessionSize = () => 250 } = {}) {
   const connection = await openTestConnection(path);
-  const store = await openStore(connection, randomUUID);
+  const store = await openStore(connection, { newId: randomUUID, devices: {} });
   await connection.execAsync(
     'PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF; PRAGMA cache_size = -200000',
   );
