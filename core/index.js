@@ -6,6 +6,7 @@ import { openStore } from '../database';
 import { createExporter } from '../exchange/exporting';
 import { createImporter } from '../exchange/importing';
 import { createHistory } from '../history';
+import { createLists } from '../lists';
 import { startScanner } from '../scanning/scanner';
 import { bestEffort } from '../utils/bestEffort';
 
@@ -27,6 +28,7 @@ export async function createCore({ connection, settings, devices, clock, newId, 
     scanner: await startScanner({ ...parts, history }),
     exporter: createExporter({ ...parts, history }),
     importer: createImporter({ ...parts, isSoundCode }),
+    lists: createLists(parts),
     codes: createCodeLibrary(parts),
   };
 }

@@ -1,10 +1,10 @@
 // Adding a whole list in short turns of the queue. It stays hidden until its last entry is in.
+import { ROWS_PER_STEP } from './chores';
 import { bestEffort } from '../utils/bestEffort';
 import { matchKeys } from '../utils/matchKeys';
 import { createPacer } from '../utils/pacer';
 import { searchKey } from '../utils/searchKey';
 
-const ENTRIES_PER_STEP = 250;
 const COLUMNS = ['listId', 'code', 'name', 'expected', 'matchKey', 'searchKey'];
 
 const INSERT_LIST = `
@@ -32,9 +32,9 @@ export function createListImport({ enqueue, write }, remove) {
     let done = 0;
 
     async function addEntries(entries) {
-      for (let start = 0; start < entries.length; start += ENTRIES_PER_STEP) {
+      for (let start = 0; start < entries.length; start += ROWS_PER_STEP) {
         const rows = entries
-          .slice(start, start + ENTRIES_PER_STEP)
+          .slice(start, start + ROWS_PER_STEP)
           .map((each) => rowOf(list.id, each));
         await pace();
         await enqueue((db) => db.transaction(() => db.insert('entries', COLUMNS, rows)));
@@ -63,12 +63,12 @@ export function createListImport({ enqueue, write }, remove) {
       const rows = await enqueue((db) =>
         db.all(
           `SELECT id, code, name, expected FROM entries WHERE listId = $listId AND id > $after
-          ORDER BY id LIMIT ${ENTRIES_PER_STEP}`,
+          ORDER BY id LIMIT ${ROWS_PER_STEP}`,
           { listId, after },
         ),
       );
       if (rows.length > 0) await onEntries(rows.map(({ id, ...entry }) => entry));
-      after = rows[ENTRIES_PER_STEP - 1]?.id;
+      after = rows[ROWS_PER_STEP - 1]?.id;
     }
   }
 

@@ -2,7 +2,7 @@
 import { LIST } from '../constants/listFiles';
 import { asciiDigits } from '../utils/digits';
 import { isRetailNumber } from '../utils/retailNumbers';
-import { excerpt, storable } from '../utils/text';
+import { storable } from '../utils/text';
 
 const PLAIN = /^[\w][\w-]*$/;
 // What pasting from a page or a mail leaves, and trim() does not remove.
@@ -65,9 +65,16 @@ export function codeOf(cell = '', { isExact, isGuarded, keepsDecimals } = {}) {
   return storable(keepsDecimals ? text : text.replace(ZERO_DECIMALS, '$1'));
 }
 
+export const cutTo = (text, limit) =>
+  text.length > limit
+    ? Array.from(text.slice(0, 2 * limit))
+        .slice(0, limit)
+        .join('')
+    : text;
+
 export function nameOf(cells) {
   const name = cells.join(' ').replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
-  return excerpt(storable(name.replace(FORMULA_GUARD, '')), LIST.nameLength);
+  return cutTo(storable(name.replace(FORMULA_GUARD, '')), LIST.nameLength);
 }
 
 /** A whole number of items, or null. */

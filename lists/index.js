@@ -1,4 +1,5 @@
 // What can be done with lists. `work` may hold `signal` and `onProgress({ done, total })`.
+import { cutTo } from './cells';
 import { MAX_LENGTH } from '../constants/limits';
 import { t } from '../locales';
 import { storable } from '../utils/text';
@@ -8,9 +9,7 @@ const NUMBERED = / \(\d+\)$/;
 /** `name`, or the first of "name (2)", "name (3)" and so on that no list has. */
 function unusedName(name, lists) {
   const taken = new Set(lists.map((list) => list.name));
-  const stem = Array.from(name.replace(NUMBERED, ''))
-    .slice(0, MAX_LENGTH.name - 6)
-    .join('');
+  const stem = cutTo(name.replace(NUMBERED, ''), MAX_LENGTH.name - ' (999)'.length);
   let unused = name;
   for (let number = 2; taken.has(unused); number += 1)
     unused = t('lists.numbered', { name: stem, number });

@@ -1,5 +1,5 @@
 // Reads a picked file as a list, for the user to look at and correct before it is stored.
-import { filledCount, tidy } from './cells';
+import { cutTo, filledCount, tidy } from './cells';
 import { guessColumns } from './columns';
 import { readEntries } from './entries';
 import { loadBytes, openTable } from './files';
@@ -8,7 +8,7 @@ import { refusal } from './refusal';
 import { MAX_LENGTH } from '../constants/limits';
 import { t } from '../locales';
 import { createPacer } from '../utils/pacer';
-import { excerpt, storable } from '../utils/text';
+import { storable } from '../utils/text';
 
 const SAMPLE_ROWS = 200;
 
@@ -56,13 +56,22 @@ const columnsOf = ({ headings, sample, width }) =>
     example: sample.find(({ cells }) => cells[index]?.trim())?.cells[index].trim() ?? '',
   })).filter(({ heading, example }) => filledCount([heading, example]) > 0);
 
+/** Bytes mean nothing to the user, and each report draws the screen again. */
+function inPercent(onProgress) {
+  let last = null;
+  return ({ done, total }) => {
+    const percent = Math.floor((100 * done) / total);
+    if (percent !== last) onProgress?.({ done: (last = percent), total: 100, isPercent: true });
+  };
+}
+
 async function previewOf(source, layout, chosen, { signal, onProgress }) {
   const { table, sheets, name } = source;
   const { code, names, quantity } = { ...layout.guess, ...chosen };
   const columns = { code, names, quantity };
   const found = await readEntries(table, layout, columns, {
     pace: createPacer(signal),
-    onProgress,
+    onProgress: inPercent(onProgress),
   });
   const hasQuantities = found.entries.some(({ expected }) => expected !== null);
   const sheet = sheets.indexOf(layout.sheet);
@@ -85,6 +94,7 @@ async function previewOf(source, layout, chosen, { signal, onProgress }) {
     sheetNames: sheets.map((each) => each.name),
     columns: columnsOf(layout),
     firstRow: layout.firstRow,
+    guessedNames: layout.guess.names,
     choices: { ...columns, ...table.text, sheet, hasHeadings },
     revise,
   };
@@ -104,6 +114,6 @@ async function open(source, work) {
 export async function previewFile(file, work = {}) {
   const bytes = await loadBytes(file, createPacer(work.signal));
   const stem = storable(file.name.replace(/\.\w{2,4}$/, '')).trim();
-  const name = excerpt(stem, MAX_LENGTH.name - 1) || t('lists.untitled');
+  const name = cutTo(stem, MAX_LENGTH.name) || t('lists.untitled');
   return open({ bytes, name, text: {} }, work);
 }

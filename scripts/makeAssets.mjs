@@ -93,6 +93,7 @@ const TONES = {
 
 const SAMPLES = {
   qr: { bcid: 'qrcode', text: 'TICKET-0017', scale: 5 },
+  forged: { bcid: 'qrcode', text: 'TICKET-0071', scale: 5 },
   ean13: { bcid: 'ean13', text: '2001234567893', scale: 3, height: 18, includetext: true },
   code128: { bcid: 'code128', text: 'BIN-A42', scale: 3, height: 16 },
   datamatrix: { bcid: 'datamatrix', text: 'PUMP 7 / NORTH FIELD', scale: 6 },

@@ -2,3 +2,6 @@
 import { router } from 'expo-router';
 
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+/** Closes the screens above the tabs on the way. */
+export const goToScan = () => router.dismissTo('/');

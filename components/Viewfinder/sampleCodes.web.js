@@ -14,7 +14,17 @@ const SHOW = [
   code(require('../../assets/samples/datamatrix.png')),
   code(product),
   code(require('../../assets/samples/pdf417.png')),
+  code(require('../../assets/samples/forged.png')),
 ];
+// It lacks the forged ticket, and its last item is never shown.
+const LIST = new TextEncoder().encode(`Code,Name,Quantity
+2001234567893,"Green tea, 250 g",2
+TICKET-0017,Weekend pass for two,2
+BIN-A42,Box of wristbands,1
+PUMP 7 / NORTH FIELD,Water pump,1
+https://example.org/manual,Pump manual,1
+KIT-0003,First-aid kit,1
+`);
 const FRAME = { width: 720, height: 1280, rate: 30 };
 const IN_VIEW = 1500;
 const ROUND = SHOW.reduce((sum, { gapAfter }) => sum + IN_VIEW + gapAfter, 0);
@@ -61,6 +71,14 @@ async function openSampleStream() {
 }
 
 export const sampleCodes = {
+  /** A list that goes with the codes, as the file picker would give it. */
+  listFile: {
+    name: 'Sample list.csv',
+    size: LIST.length,
+    read: async (offset, length) => LIST.subarray(offset, offset + length),
+    discard() {},
+  },
+
   /** Takes the webcam's place, for the same preview, decoder and stills. Returns how to stop. */
   start() {
     const { getUserMedia } = navigator.mediaDevices;
