@@ -1,9 +1,7 @@
 // The menu of one list, and what each of its rows does.
 import { MAX_LENGTH } from '../../constants/limits';
 import { useCore } from '../../contexts/CoreContext';
-import { nameProblem } from '../../utils/validation';
 import { usePrompts } from '../../contexts/PromptContext';
-import { nameProblem } from '../../utils/validation';
 import { useShareSheet } from '../../hooks/useShareSheet';
 import { t } from '../../locales';
 import { goToScan } from '../../services/navigation';
