@@ -30,7 +30,6 @@ export default function PreviewBar({ form, onSave, onShare, onOpenLast }) {
         <Button
           label={t('common.share')}
           icon="share-outline"
-          look="grey"
           largestScale={TEXT_SCALE.bar}
           onPress={() => submit(onShare)}
         />
