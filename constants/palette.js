@@ -10,6 +10,7 @@ const shared = {
   // Over the camera and in the image viewer, whatever the theme.
   black: '#000000',
   glass: 'rgba(0, 0, 0, 0.75)',
+  glassEdge: 'rgba(255, 255, 255, 0.25)',
   onGlass: '#FFFFFF',
   aim: '#FFD60A',
 };

@@ -23,4 +23,4 @@ export const TYPE = {
 };
 
 // How far text follows the system's size: less where it must share a bar or leave the camera in view.
-export const TEXT_SCALE = { page: 2, overCamera: 1.5, bar: 1.3 };
+export const TEXT_SCALE = { page: 2, overCamera: 1.3, bar: 1.3, button: 1.15 };

@@ -99,7 +99,7 @@ export function createBrowseStore({ enqueue }) {
 
     /**
      * Every match, loaded or not, in one session if it is given: a Map from each session's id to
-     * a Map from seq to quantity.
+     * its `items` and its `quantities`, a Map by seq.
      */
     async matches(filter, { session, signal } = {}) {
       const terms = termsOf(filter);
@@ -109,9 +109,12 @@ export function createBrowseStore({ enqueue }) {
         stopIfAborted(signal);
         const to = await endOfStretch(from, limit);
         for (const { sessionId, seqs, quantities } of await between(SEQS, terms, from, to)) {
-          if (!groups.has(sessionId)) groups.set(sessionId, new Map());
+          if (!groups.has(sessionId)) groups.set(sessionId, { quantities: new Map(), items: 0 });
           const [group, amounts] = [groups.get(sessionId), JSON.parse(quantities)];
-          JSON.parse(seqs).forEach((seq, at) => group.set(seq, amounts[at]));
+          JSON.parse(seqs).forEach((seq, at) => {
+            group.quantities.set(seq, amounts[at]);
+            group.items += amounts[at];
+          });
         }
         from = to;
       }

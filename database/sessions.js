@@ -13,7 +13,7 @@ export const NEXT_OPEN_ORDER = '(SELECT coalesce(max(openOrder), 0) + 1 FROM ses
 /** SQL for a new `updatedAt`. It always rises, so that the later edit wins after a clock change. */
 export const EDITED_AT = 'max($at, updatedAt + 1)';
 
-const SUMMARY = 'SELECT id, name, listId, count, items FROM sessions';
+const SUMMARY = 'SELECT id, name, listId, startedAt, endedAt, count, items FROM sessions';
 
 /** Puts a list in use, or none. The open session joins it if it has no list. */
 export async function setListInUse(db, listId, at) {

@@ -2,6 +2,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createCorrections } from './corrections';
+import { isWarning } from './duplicates';
 import { createLocator } from './locator';
 import { createRecorder } from './recorder';
 import { createSteadyClock } from './steadyClock';
@@ -20,8 +21,9 @@ export async function startScanner({ store, settings, devices, history, clock, n
     lastSession: null,
     toast: null,
     toastFresh: false,
-    // The latest scan, even while the toast holds an earlier one.
+    // The latest scan and warning, even while the toast holds an earlier one.
     lastScan: null,
+    lastWarning: null,
     // The ids of scans whose place is on its way.
     locating: [],
     failure: null,
@@ -36,6 +38,7 @@ export async function startScanner({ store, settings, devices, history, clock, n
     now,
     settings,
     record: (code) => record(code).catch(pauseForFailure),
+    hasScan: async (scanId) => Boolean(await store.scans.get(scanId)),
     keepStill: async (scanId, still, bounds) =>
       history.keepThumbnail(scanId, await devices.makeThumbnail(still, bounds)),
   });
@@ -44,9 +47,10 @@ export async function startScanner({ store, settings, devices, history, clock, n
   async function record(code) {
     const current = settings.getState();
     const { scan, session, locating } = await write(code, current);
-    state.setState(({ list }) => ({
+    state.setState(({ list, lastWarning }) => ({
       session,
       lastScan: scan,
+      lastWarning: isWarning(scan.outcome) ? scan : lastWarning,
       list: scan.entry?.counted === 1 ? { ...list, found: list.found + 1 } : list,
     }));
     if (locating) followLocating(scan.id, locating);

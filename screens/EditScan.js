@@ -1,4 +1,4 @@
-// Corrects a scan's text and adds a note. Save is in the header, where no keyboard covers it.
+// Corrects a scan's text and quantity, and adds a note. Save is in the header, clear of the keyboard.
 import { useState } from 'react';
 
 import { useScan } from '../components/detail/useScan';
@@ -8,38 +8,40 @@ import EditPage from '../components/ui/EditPage';
 import HeaderBar from '../components/ui/HeaderBar';
 import PageScroll from '../components/ui/PageScroll';
 import TextField from '../components/ui/TextField';
+import { MAX_LENGTH } from '../constants/limits';
 import { useCore } from '../contexts/CoreContext';
-import { usePrompts } from '../contexts/PromptContext';
+import { QUANTITY_FIELD } from '../hooks/useAskQuantity';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useRouteId } from '../hooks/useRouteId';
+import { useSubmit } from '../hooks/useSubmit';
 import { t } from '../locales';
-import { isBlank, restoreControls, showControls, storable } from '../utils/text';
-import { hasProblems, scanEditProblems } from '../utils/validation';
+import { showControls } from '../utils/text';
+import { checkScanEdit, hasProblems } from '../utils/validation';
 
 function Form({ scan }) {
   const { store } = useCore();
-  const { report } = usePrompts();
-  const [typedText, setTypedText] = useState(showControls(scan.text));
-  const [typedNote, setTypedNote] = useState(scan.note);
+  const [initial] = useState({
+    text: showControls(scan.text),
+    quantity: String(scan.quantity),
+    note: scan.note,
+  });
+  const [typed, setTyped] = useState(initial);
   const [submitted, setSubmitted] = useState(false);
+  const { values, problems } = checkScanEdit(typed, scan);
+  const leave = useDiscardGuard(Object.keys(typed).some((name) => typed[name] !== initial[name]));
 
-  const untouched = typedText === showControls(scan.text);
-  const text = untouched
-    ? scan.text
-    : storable(restoreControls(typedText, scan.text + scan.rawText));
-  const note = isBlank(typedNote) ? '' : storable(typedNote);
-  const problems = scanEditProblems({ text, note }, scan.text);
-  const leave = useDiscardGuard(!untouched || note !== scan.note);
-
-  async function save() {
+  const save = useSubmit(async () => {
     setSubmitted(true);
     if (hasProblems(problems)) return;
-    if (
-      await report(t('errors.save'), () => store.scans.edit(scan.id, { text, note }, Date.now()))
-    ) {
-      leave();
-    }
-  }
+    await store.scans.edit(scan.id, values, Date.now());
+    leave();
+  });
+
+  const field = (name) => ({
+    value: typed[name],
+    problem: submitted && problems[name],
+    onChangeText: (text) => setTyped((now) => ({ ...now, [name]: text })),
+  });
 
   return (
     <>
@@ -53,16 +55,16 @@ function Form({ scan }) {
           <TextField
             label={t('editScan.text')}
             input="multiline"
-            value={typedText}
-            problem={submitted && problems.text}
-            onChangeText={setTypedText}
+            limit={MAX_LENGTH.scanText}
+            {...field('text')}
           />
+          <TextField {...QUANTITY_FIELD} {...field('quantity')} />
           <TextField
             label={t('editScan.note')}
             input="prose"
-            value={typedNote}
+            limit={MAX_LENGTH.note}
+            {...field('note')}
             problem={problems.note}
-            onChangeText={setTypedNote}
           />
         </Card>
       </PageScroll>

@@ -10,12 +10,13 @@ import NoRows from '../components/history/NoRows';
 import ScanRow from '../components/history/ScanRow';
 import SelectionBar from '../components/history/SelectionBar';
 import SessionHeader from '../components/history/SessionHeader';
-import { useHistoryList } from '../components/history/useHistoryList';
+import { isFiltered, useHistoryList } from '../components/history/useHistoryList';
 import { useSelection } from '../components/history/useSelection';
 import { useSessionMenu } from '../components/history/useSessionMenu';
 import Page from '../components/ui/Page';
-import QueryState from '../components/ui/QueryState';
+import QueryState, { LoadError } from '../components/ui/QueryState';
 import { SPACE } from '../constants/metrics';
+import { useLists } from '../hooks/useLists';
 
 const NO_FILTER = { query: '', format: null };
 // Otherwise new scans would arrive out of sight, above the first row.
@@ -26,7 +27,8 @@ export default function History() {
   const [clearings, setClearings] = useState(0);
   const list = useHistoryList(filter);
   const selection = useSelection(filter);
-  const openMenu = useSessionMenu();
+  const lists = useLists().data ?? [];
+  const openMenu = useSessionMenu(lists.length > 0);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -44,6 +46,8 @@ export default function History() {
     item.kind === 'session' ? (
       <SessionHeader
         session={item}
+        filter={list.shownFilter}
+        listName={lists.find(({ id }) => id === item.listId)?.name}
         checked={selection.active ? selection.hasSession(item) : undefined}
         onFold={list.toggleSession}
         onMenu={openMenu}
@@ -61,10 +65,14 @@ export default function History() {
     <Page>
       <Heading
         hasRows={list.items?.length > 0}
+        hasLists={lists.length > 0}
         allFolded={list.allFolded}
         onFoldAll={foldAll}
         selection={selection}
       />
+      {list.items?.length > 0 && list.error && (
+        <LoadError error={list.error} onRetry={list.refetch} />
+      )}
       <FlashList
         ref={listRef}
         testID="history-list"
@@ -80,9 +88,7 @@ export default function History() {
         ListHeaderComponent={<Filters key={clearings} filter={filter} onChange={setFilter} />}
         ListEmptyComponent={
           <QueryState query={{ data: list.shownFilter, error: list.error, refetch: list.refetch }}>
-            {({ query, format }) => (
-              <NoRows filtered={Boolean(query || format)} onClear={clearFilters} />
-            )}
+            {(shown) => <NoRows filtered={isFiltered(shown)} onClear={clearFilters} />}
           </QueryState>
         }
       />

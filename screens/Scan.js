@@ -1,33 +1,44 @@
 // The Scan tab. The camera is mounted only while this screen is showing.
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import AccessRequest from '../components/scan/AccessRequest';
 import CameraStage from '../components/scan/CameraStage';
+import Controls from '../components/scan/Controls';
 import FramingGuide from '../components/scan/FramingGuide';
-import Overlay from '../components/scan/Overlay';
 import { useCameraAccess } from '../components/scan/useCameraAccess';
+import { useZoom } from '../components/scan/useZoom';
 import { GlassButton } from '../components/ui/Glass';
 import LightStatusBar from '../components/ui/LightStatusBar';
 import { sampleCodes } from '../components/Viewfinder/sampleCodes';
+import { SPACE, TARGET } from '../constants/metrics';
 import { PALETTES } from '../constants/palette';
-import { useCore } from '../contexts/CoreContext';
+import { useCore, useScannerState } from '../contexts/CoreContext';
 import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { t } from '../locales';
+
+// On a shorter screen the camera ends above the bottom row, which lifts the guide clear of the toast.
+const ROOMY_HEIGHT = 780;
 
 export default function Scan() {
   const { scanner } = useCore();
   const showing = useIsScreenActive();
   const { access, ask } = useCameraAccess(showing);
+  const { zoom, zoomed, toggle, pinch } = useZoom();
+  const short = useWindowDimensions().height < ROOMY_HEIGHT;
   const [torch, setTorch] = useState(false);
   const [mounting, setMounting] = useState(0);
   const [samples, setSamples] = useState(null);
   const remount = () => setMounting(mounting + 1);
   const allowed = access === 'granted' || samples !== null;
+  // Once a camera is scanning, the browser's offer of sample codes would only be in the way.
+  const offerSamples = useScannerState(
+    (state) => sampleCodes !== null && (state.session === null || samples !== null || !allowed),
+  );
 
-  // Elsewhere its scan can be edited or deleted, and Undo or Add one would then mislead.
-  useFocusEffect(useCallback(() => () => scanner.fadeToast(), [scanner]));
+  useFocusEffect(useCallback(() => scanner.fadeToast, [scanner]));
 
   function toggleSamples() {
     samples?.stop();
@@ -38,26 +49,32 @@ export default function Scan() {
   return (
     <View style={styles.screen}>
       <LightStatusBar />
-      {allowed && showing && (
-        <CameraStage key={mounting} torch={torch} onRetry={remount}>
-          <FramingGuide />
-        </CameraStage>
-      )}
-      {!allowed && access && <AccessRequest access={access} onAsk={ask} />}
-      <Overlay torch={torch} onTorch={setTorch}>
-        {sampleCodes && (
+      <GestureDetector gesture={pinch}>
+        <View collapsable={false} style={[styles.camera, short && styles.lifted]}>
+          {allowed && showing && (
+            <CameraStage key={mounting} torch={torch} zoom={zoom} onRetry={remount}>
+              <FramingGuide />
+            </CameraStage>
+          )}
+          {!allowed && access && <AccessRequest access={access} onAsk={ask} />}
+        </View>
+      </GestureDetector>
+      <Controls torch={torch} onTorch={setTorch} zoomed={zoomed} onZoom={toggle}>
+        {offerSamples && (
           <GlassButton
             text={t(samples ? 'camera.stopSamples' : 'camera.useSamples')}
             onPress={toggleSamples}
             style={styles.samples}
           />
         )}
-      </Overlay>
+      </Controls>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: PALETTES.dark.black },
+  camera: { flex: 1, overflow: 'hidden' },
+  lifted: { marginBottom: TARGET + SPACE.md },
   samples: { alignSelf: 'flex-start' },
 });

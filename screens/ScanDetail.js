@@ -9,7 +9,6 @@ import AppText from '../components/ui/AppText';
 import Badge from '../components/ui/Badge';
 import Card from '../components/ui/Card';
 import DeleteButton from '../components/ui/DeleteButton';
-import DetailRow from '../components/ui/DetailRow';
 import HeaderBar from '../components/ui/HeaderBar';
 import LongText from '../components/ui/LongText';
 import Page from '../components/ui/Page';
@@ -18,14 +17,19 @@ import QueryState from '../components/ui/QueryState';
 import Row from '../components/ui/Row';
 import StoredImage from '../components/ui/StoredImage';
 import Touchable from '../components/ui/Touchable';
-import { FORMATS } from '../constants/formats';
 import { RADIUS } from '../constants/metrics';
+import { useDeleteScans } from '../hooks/useDeleteScans';
 import { useRouteId } from '../hooks/useRouteId';
-import { useScanBatches } from '../hooks/useScanBatches';
 import { t } from '../locales';
-import { showControls } from '../utils/text';
+import { isBinaryText } from '../utils/binary';
+import { formatLabel } from '../utils/formatInfo';
+import { scanCount } from '../utils/sessionText';
 
-function Detail({ scan, session, others }) {
+function Detail({ scan, session, others, earlierDeleted }) {
+  const notices = [
+    isBinaryText(scan.text) && 'detail.binary',
+    earlierDeleted && 'detail.earlierDeleted',
+  ].filter(Boolean);
   return (
     <PageScroll>
       {scan.thumbnailPath && (
@@ -38,24 +42,20 @@ function Detail({ scan, session, others }) {
       )}
       <Card>
         <Row wrap>
-          <Badge label={FORMATS[scan.format].label} />
+          <Badge label={formatLabel(scan.format)} />
           {scan.isDuplicate ? <Badge label={t('scan.duplicate')} tone="warning" /> : null}
+          {session?.listId && !scan.entry && <Badge label={t('scan.notOnList')} tone="danger" />}
           {scan.edited ? <Badge label={t('detail.edited')} tone="muted" /> : null}
         </Row>
+        {scan.entry?.name && <AppText variant="heading">{scan.entry.name}</AppText>}
         <LongText text={scan.text} />
-        {scan.text.includes('\uFFFD') && (
-          <AppText variant="label" tone="warning">
-            {t('detail.binary')}
+        {notices.map((key) => (
+          <AppText key={key} variant="label" tone="warning">
+            {t(key)}
           </AppText>
-        )}
-        {scan.note !== '' && <DetailRow label={t('detail.note')}>{scan.note}</DetailRow>}
+        ))}
         <ScanActions scan={scan} />
       </Card>
-      {scan.edited ? (
-        <Card>
-          <DetailRow label={t('detail.original')}>{showControls(scan.rawText)}</DetailRow>
-        </Card>
-      ) : null}
       <ScanFacts scan={scan} session={session} others={others} />
     </PageScroll>
   );
@@ -64,7 +64,7 @@ function Detail({ scan, session, others }) {
 export default function ScanDetail() {
   const id = useRouteId();
   const query = useScanDetail(id);
-  const batches = useScanBatches();
+  const deleteScans = useDeleteScans();
 
   return (
     <Page>
@@ -74,8 +74,10 @@ export default function ScanDetail() {
           query.data && (
             <DeleteButton
               title={t('detail.deleteTitle')}
-              message={t('common.noUndo')}
-              remove={() => batches.remove({ seqs: [query.data.scan.seq] })}
+              message={t('session.deleteMessage', {
+                scans: scanCount(1, query.data.scan.quantity),
+              })}
+              remove={() => deleteScans({ seqs: [query.data.scan.seq] })}
             />
           )
         }
@@ -87,4 +89,4 @@ export default function ScanDetail() {
   );
 }
 
-const styles = StyleSheet.create({ photo: { height: 180, borderRadius: RADIUS.card } });
+const styles = StyleSheet.create({ photo: { height: 160, borderRadius: RADIUS.card } });

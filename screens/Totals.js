@@ -1,100 +1,123 @@
-// A session's totals: each code with its count, most scanned first.
+// Totals of one session, several or a list: a line for each code, which opens its scans.
 import { FlashList } from '@shopify/flash-list';
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTotals } from '../components/totals/useTotals';
-import AppText from '../components/ui/AppText';
-import Badge from '../components/ui/Badge';
-import Card from '../components/ui/Card';
+import LineScans from '../components/totals/LineScans';
+import TotalRow from '../components/totals/TotalRow';
+import TotalsHeading from '../components/totals/TotalsHeading';
+import { scopeOfRoute } from '../components/totals/totalsRoute';
+import { useTotalsLines, useTotalsSubject } from '../components/totals/useTotals';
+import Button from '../components/ui/Button';
+import ChipBar from '../components/ui/ChipBar';
+import EmptyState from '../components/ui/EmptyState';
 import HeaderBar from '../components/ui/HeaderBar';
-import IconButton from '../components/ui/IconButton';
 import Page from '../components/ui/Page';
-import QueryState from '../components/ui/QueryState';
-import Row from '../components/ui/Row';
-import { FORMATS } from '../constants/formats';
+import QueryState, { LoadError } from '../components/ui/QueryState';
+import SearchField from '../components/ui/SearchField';
 import { MAX_LENGTH } from '../constants/limits';
 import { SPACE } from '../constants/metrics';
-import { useRouteId } from '../hooks/useRouteId';
-import { useScanBatches } from '../hooks/useScanBatches';
+import { usePrompts } from '../contexts/PromptContext';
+import { useShareSheet } from '../hooks/useShareSheet';
 import { t } from '../locales';
-import { scanCount, sessionTitle } from '../utils/sessionText';
-import { exactTime } from '../utils/times';
 import { excerpt } from '../utils/visibleText';
 
-function TotalRow({ total, startedAt }) {
-  const times = {
-    first: exactTime(total.firstAt, startedAt),
-    last: exactTime(total.lastAt, startedAt),
-  };
+const FILTERS = ['all', 'missing', 'different', 'notOnList'];
+
+function Lines({ scope, list, sessions }) {
+  const { openSheet } = usePrompts();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState('all');
+  const lines = useTotalsLines(scope, { query, filter });
+  const paddingBottom = useSafeAreaInsets().bottom + SPACE.xl;
+
+  const openLine = useCallback(
+    (line) => {
+      const code = excerpt(line.text, MAX_LENGTH.toastText);
+      openSheet({
+        title: line.name ?? code,
+        message: line.name && code,
+        render: () => <LineScans scope={scope} line={line} />,
+      });
+    },
+    [openSheet, scope],
+  );
+
   return (
-    <Card accessible style={styles.row}>
-      <View style={styles.texts}>
-        <AppText variant="strong" numberOfLines={2}>
-          {excerpt(total.text, MAX_LENGTH.rowText)}
-        </AppText>
-        <Row wrap>
-          <Badge label={FORMATS[total.format].label} />
-          <AppText variant="caption" tone="muted">
-            {t('session.firstAndLast', times)}
-          </AppText>
-        </Row>
-      </View>
-      <AppText variant="heading">{t('common.times', { count: total.count })}</AppText>
-    </Card>
+    <FlashList
+      data={lines.data}
+      renderItem={({ item }) => <TotalRow line={item} onOpen={openLine} />}
+      keyExtractor={(line) => line.text}
+      onEndReached={lines.loadMore}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom }}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <TotalsHeading
+            list={list}
+            sessions={sessions}
+            codes={query ? undefined : lines.data?.length}
+          />
+          <SearchField label={t('totals.search')} query={query} onSearch={setQuery} />
+          {list && (
+            <ChipBar
+              label={t('totals.filter')}
+              options={FILTERS}
+              value={filter}
+              labelOf={(name) => t(`totals.filters.${name}`)}
+              onChange={setFilter}
+            />
+          )}
+          {lines.data && lines.error && <LoadError error={lines.error} onRetry={lines.refetch} />}
+        </View>
+      }
+      ListEmptyComponent={
+        <QueryState query={lines}>
+          {() => (
+            <EmptyState icon="search-outline" title={t(`totals.none.${query ? 'all' : filter}`)} />
+          )}
+        </QueryState>
+      }
+    />
   );
 }
 
 export default function Totals() {
-  const id = useRouteId();
-  const query = useTotals(id);
-  const { shareTotals } = useScanBatches();
-  const paddingBottom = useSafeAreaInsets().bottom + SPACE.xl;
+  const { list, sessions } = useLocalSearchParams();
+  const scope = useMemo(() => scopeOfRoute({ list, sessions }), [list, sessions]);
+  const query = useTotalsSubject(scope);
+  const share = useShareSheet();
+  const hasLines = Boolean(query.data?.list || query.data?.sessions.length);
 
   return (
     <Page>
       <HeaderBar
         title={t('session.totals')}
         right={
-          query.data && (
-            <IconButton
-              label={t('session.shareTotals')}
-              icon="share-outline"
-              onPress={() => shareTotals(query.data.session)}
+          hasLines ? (
+            <Button look="plain" label={t('common.share')} onPress={() => share(scope)} />
+          ) : null
+        }
+      />
+      <QueryState query={query} missing={t('totals.listGone')}>
+        {(subject) =>
+          hasLines ? (
+            <Lines scope={scope} {...subject} />
+          ) : (
+            <EmptyState
+              icon="calculator-outline"
+              title={t('totals.empty')}
+              hint={t('totals.emptyHint')}
             />
           )
         }
-      />
-      <QueryState query={query} missing={t('missing.session')}>
-        {({ session, totals }) => (
-          <FlashList
-            data={totals}
-            tabIndex={0}
-            renderItem={({ item }) => <TotalRow total={item} startedAt={session.startedAt} />}
-            contentContainerStyle={{ paddingBottom }}
-            ListHeaderComponent={
-              <View style={styles.heading}>
-                <AppText variant="heading">{sessionTitle(session)}</AppText>
-                <AppText tone="muted">
-                  {`${t('session.codes', { count: totals.length })} · ${scanCount(session.count)}`}
-                </AppText>
-              </View>
-            }
-          />
-        )}
       </QueryState>
     </Page>
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { padding: SPACE.lg },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: SPACE.lg,
-    marginVertical: SPACE.xs,
-    padding: SPACE.md,
-  },
-  texts: { flex: 1, gap: 6 },
-});
+const styles = StyleSheet.create({ header: { paddingVertical: SPACE.md, gap: SPACE.md } });

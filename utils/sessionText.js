@@ -5,16 +5,25 @@ import { clockTime, dayOf } from './times';
 export const sessionTitle = ({ name, startedAt }) => name ?? dayOf(startedAt);
 
 /** A named session has no date in its title, so the date goes here. */
-export function sessionSpan({ name, startedAt, endedAt }) {
+export function sessionSpan({ name, startedAt, endedAt }, withDay = Boolean(name)) {
   const start = clockTime(startedAt, startedAt);
-  const from = name ? `${dayOf(startedAt)}, ${start}` : start;
+  const from = withDay ? `${dayOf(startedAt)}, ${start}` : start;
   if (endedAt === null) return t('session.since', { from });
   return t('session.span', { from, to: clockTime(endedAt, startedAt) });
 }
 
-export const scanCount = (count) => t('common.scans', { count });
+export const itemCount = (count) => t('common.items', { count });
 
-export const historySize = ({ scans, sessions }) => ({
-  scans: scanCount(scans),
+/** Scans, and their items where the two differ. */
+export function scanCount(count, items = count) {
+  const scans = t('common.scans', { count });
+  return items === count ? scans : t('common.scansAndItems', { scans, items: itemCount(items) });
+}
+
+export const historySize = ({ scans, items, sessions }) => ({
+  scans: scanCount(scans, items),
   sessions: t('common.sessions', { count: sessions }),
 });
+
+/** Parts of a line of detail. Those that are missing are left out. */
+export const joinFacts = (...parts) => parts.filter(Boolean).join(' · ');

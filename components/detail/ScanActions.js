@@ -9,6 +9,7 @@ import { useSharing } from '../../hooks/useSharing';
 import { t } from '../../locales';
 import { copyText, openLink } from '../../services/system';
 import { withTimeout } from '../../utils/async';
+import { isBinaryText } from '../../utils/binary';
 import { webLink } from '../../utils/links';
 import Button from '../ui/Button';
 import ButtonRow from '../ui/ButtonRow';
@@ -61,7 +62,9 @@ export default function ScanActions({ scan }) {
           onPress={() => router.navigate(`/scan/${scan.id}/edit`)}
         />
       </ButtonRow>
-      <Button label={t('detail.showQr')} icon="qr-code-outline" tone="text" onPress={showAsQr} />
+      {!isBinaryText(scan.text) && (
+        <Button label={t('detail.showQr')} icon="qr-code-outline" look="grey" onPress={showAsQr} />
+      )}
     </>
   );
 }

@@ -1,10 +1,12 @@
 // History's title line. It stays in view, so that folding is one tap from anywhere in the list.
+import { router } from 'expo-router';
+
 import { t } from '../../locales';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 import PageTitle from '../ui/PageTitle';
 
-export default function Heading({ hasRows, allFolded, onFoldAll, selection }) {
+export default function Heading({ hasRows, hasLists, allFolded, onFoldAll, selection }) {
   if (selection.active) {
     return (
       <PageTitle variant="title" title={t('history.selected', { count: selection.count })}>
@@ -15,6 +17,13 @@ export default function Heading({ hasRows, allFolded, onFoldAll, selection }) {
   }
   return (
     <PageTitle title={t('tabs.history')}>
+      {hasLists && (
+        <IconButton
+          label={t('history.lists')}
+          icon="list-outline"
+          onPress={() => router.navigate('/lists')}
+        />
+      )}
       {hasRows && (
         <>
           <IconButton

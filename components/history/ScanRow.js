@@ -2,27 +2,32 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 
-import { FORMATS } from '../../constants/formats';
 import { MAX_LENGTH } from '../../constants/limits';
 import { t } from '../../locales';
+import { formatIcon, formatLabel } from '../../utils/formatInfo';
 import { exactTime } from '../../utils/times';
 import { excerpt } from '../../utils/visibleText';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import Checkmark from '../ui/Checkmark';
+import CodeText from '../ui/CodeText';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import RowCard from '../ui/RowCard';
 
 function ScanRow({ scan, checked, onToggle }) {
   const selecting = checked !== undefined;
-  const format = FORMATS[scan.format];
-  const text = excerpt(scan.text, MAX_LENGTH.rowText);
   const time = exactTime(scan.scannedAt, scan.startedAt);
-  const name = [
-    text,
-    format.label,
-    scan.isDuplicate && t('scan.duplicate'),
+  const badges = [
+    { label: formatLabel(scan.format) },
+    scan.quantity > 1 && { label: t('common.times', { count: scan.quantity }), tone: 'text' },
+    scan.isDuplicate && { label: t('scan.duplicate'), tone: 'warning' },
+    scan.notOnList && { label: t('scan.notOnList'), tone: 'danger' },
+  ].filter(Boolean);
+  const label = [
+    scan.name,
+    excerpt(scan.text, MAX_LENGTH.rowText),
+    ...badges.map((badge) => badge.label),
     time,
     scan.hasNote && t('history.hasNote'),
     scan.hasPlace && t('history.hasPlace'),
@@ -31,18 +36,20 @@ function ScanRow({ scan, checked, onToggle }) {
   return (
     <RowCard
       role={selecting ? 'checkbox' : 'button'}
-      aria-label={name.filter(Boolean).join(', ')}
+      aria-label={label.filter(Boolean).join(', ')}
       aria-checked={checked}
-      title={text}
+      title={scan.name ?? scan.text}
       imagePath={scan.thumbnailPath}
-      icon={format.linear ? 'barcode-outline' : 'qr-code-outline'}
+      icon={formatIcon(scan.format)}
       end={selecting && <Checkmark checked={checked} />}
       onPress={() => (selecting ? onToggle(scan) : router.navigate(`/scan/${scan.id}`))}
       onLongPress={() => onToggle(scan)}
     >
+      {scan.name && <CodeText text={scan.text} variant="caption" tone="muted" />}
       <Row wrap>
-        <Badge label={format.label} />
-        {scan.isDuplicate ? <Badge label={t('scan.duplicate')} tone="warning" /> : null}
+        {badges.map((badge) => (
+          <Badge key={badge.label} {...badge} />
+        ))}
         <AppText variant="caption" tone="muted">
           {time}
         </AppText>

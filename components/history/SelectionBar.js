@@ -1,49 +1,52 @@
-// Share selected and Delete selected.
-import { StyleSheet } from 'react-native';
+// What can be done with the selection. Whole sessions can also be totalled.
+import { router } from 'expo-router';
 
-import { SPACE } from '../../constants/metrics';
-import { usePalette } from '../../contexts/PaletteContext';
 import { usePrompts } from '../../contexts/PromptContext';
-import { useScanBatches } from '../../hooks/useScanBatches';
+import { useDeleteScans } from '../../hooks/useDeleteScans';
+import { useShareCsv } from '../../hooks/useShareSheet';
 import { t } from '../../locales';
 import { scanCount } from '../../utils/sessionText';
+import { totalsRoute } from '../totals/totalsRoute';
+import BottomBar from '../ui/BottomBar';
 import Button from '../ui/Button';
-import ButtonRow from '../ui/ButtonRow';
+import IconButton from '../ui/IconButton';
 
 export default function SelectionBar({ selection }) {
-  const { card, border } = usePalette();
   const { confirm } = usePrompts();
-  const batches = useScanBatches();
-  const disabled = selection.count === 0;
+  const shareCsv = useShareCsv();
+  const deleteScans = useDeleteScans();
+  const { count, items, sessionIds } = selection;
 
   async function remove() {
-    const seqs = selection.seqs();
     const sure = await confirm({
-      title: t('history.deleteTitle', { scans: scanCount(seqs.length) }),
+      title: t('history.deleteTitle', { scans: scanCount(count, items) }),
       message: t('history.deleteMessage'),
     });
-    if (!sure) return;
-    await batches.remove({ seqs });
-    selection.stop();
+    if (sure && (await deleteScans({ seqs: selection.seqs() }))) selection.stop();
   }
 
   return (
-    <ButtonRow style={[styles.bar, { backgroundColor: card, borderColor: border }]}>
+    <BottomBar aboveTabs>
       <Button
         label={t('history.shareSelected')}
-        disabled={disabled}
-        onPress={() => batches.shareCsv({ seqs: selection.seqs() })}
+        look="filled"
+        disabled={count === 0}
+        onPress={() => shareCsv({ seqs: selection.seqs() })}
       />
       <Button
-        label={t('history.deleteSelected')}
-        tone="danger"
-        disabled={disabled}
-        onPress={remove}
+        label={t('session.totals')}
+        look="grey"
+        disabled={sessionIds.length === 0}
+        onPress={() => router.navigate(totalsRoute({ sessionIds }))}
       />
-    </ButtonRow>
+      <IconButton
+        label={t('history.deleteSelected')}
+        icon="trash-outline"
+        tone="danger"
+        disabled={count === 0}
+        onPress={remove}
+        style={{ flexGrow: 0 }}
+      />
+    </BottomBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm, borderTopWidth: 1 },
-});

@@ -1,9 +1,16 @@
 // A session's heading in History. A tap folds its scans away.
 import { StyleSheet, View } from 'react-native';
 
+import { useMatchCount } from './useHistoryList';
 import { SPACE } from '../../constants/metrics';
 import { t } from '../../locales';
-import { scanCount, sessionSpan, sessionTitle } from '../../utils/sessionText';
+import {
+  itemCount,
+  joinFacts,
+  scanCount,
+  sessionSpan,
+  sessionTitle,
+} from '../../utils/sessionText';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import Checkmark from '../ui/Checkmark';
@@ -12,9 +19,24 @@ import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import Touchable from '../ui/Touchable';
 
-export default function SessionHeader({ session, checked, onFold, onMenu, onToggle }) {
+export default function SessionHeader({
+  session,
+  filter,
+  listName,
+  checked,
+  onFold,
+  onMenu,
+  onToggle,
+}) {
   const title = sessionTitle(session);
-  const duplicates = t('session.duplicates', { count: session.duplicates });
+  const matches = useMatchCount(filter, session);
+  const size = matches
+    ? t('session.matches', { matches, scans: scanCount(session.count) })
+    : joinFacts(
+        scanCount(session.count),
+        session.items !== session.count && itemCount(session.items),
+        session.duplicates > 0 && t('session.duplicates', { count: session.duplicates }),
+      );
 
   return (
     <Row style={styles.header}>
@@ -32,12 +54,11 @@ export default function SessionHeader({ session, checked, onFold, onMenu, onTogg
             {session.endedAt === null && <Badge label={t('session.open')} tone="success" />}
           </Row>
           <AppText variant="caption" tone="muted">
-            {sessionSpan(session)}
+            {joinFacts(sessionSpan(session), listName)}
           </AppText>
-          <AppText
-            variant="label"
-            tone="muted"
-          >{`${scanCount(session.count)} · ${duplicates}`}</AppText>
+          <AppText variant="label" tone="muted">
+            {size}
+          </AppText>
         </View>
       </Touchable>
       {checked === undefined ? (

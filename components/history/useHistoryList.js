@@ -1,55 +1,50 @@
-// The History list: its pages from the database, and which sessions are folded.
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+// The queries of the History list: its pages, which sessions are folded, and a session's matches.
+import { useCallback, useMemo, useRef } from 'react';
 
-import { toggleFold, UNFOLDED } from '../../utils/folding';
 import { listItems } from './listItems';
-import { useCore } from '../../contexts/CoreContext';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { toggleFold, UNFOLDED } from '../../utils/folding';
 
-// A new search starts unfolded, so that its matches can be seen.
-const foldingUnder = (filter, chosen) => (chosen?.filter === filter ? chosen.folding : UNFOLDED);
+export const isFiltered = ({ query, format }) => Boolean(query || format);
 
 export function useHistoryList(filter) {
-  const { store } = useCore();
-  // Kept out of the query's key: reading the loaded pages again keeps the list's place.
-  const foldingRef = useRef(null);
-  const focused = useIsFocused();
-  const [atEnd, setAtEnd] = useState(false);
+  // Each search starts unfolded, and the folds of the whole list outlast it. They are kept out of
+  // the query's key, since reading the loaded pages again keeps the list's place.
+  const foldings = useRef(new WeakMap());
+  const foldingKey = isFiltered(filter) ? filter : UNFOLDED;
 
-  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: ['stored', 'history', filter],
-    async queryFn({ pageParam: cursor }) {
-      const folding = foldingUnder(filter, foldingRef.current);
-      return { ...(await store.browse.page({ filter, folding, cursor })), folding, filter };
+  const { pages, refetch, ...query } = usePagedQuery(
+    ['history', filter],
+    async ({ store }, cursor, signal) => {
+      const folding = foldings.current.get(foldingKey) ?? UNFOLDED;
+      return { ...(await store.browse.page({ filter, folding, cursor, signal })), folding, filter };
     },
-    initialPageParam: null,
-    getNextPageParam: (page) => page.next,
-    placeholderData: keepPreviousData,
-    enabled: focused,
-  });
-
-  // Asking for a page during a refresh would cancel the refresh, so the request is made after it.
-  useEffect(() => {
-    if (atEnd && focused && !isFetching && hasNextPage) fetchNextPage().then(() => setAtEnd(false));
-  }, [atEnd, focused, isFetching, hasNextPage, fetchNextPage]);
+  );
 
   const refold = useCallback(
     (change) => {
-      foldingRef.current = { filter, folding: change(foldingUnder(filter, foldingRef.current)) };
+      foldings.current.set(foldingKey, change(foldings.current.get(foldingKey) ?? UNFOLDED));
       refetch();
     },
-    [filter, refetch],
+    [foldingKey, refetch],
   );
 
   return {
-    items: useMemo(() => data && listItems(data.pages), [data]),
-    shownFilter: data?.pages[0].filter,
-    allFolded: data?.pages[0].folding.all ?? false,
-    error,
+    ...query,
     refetch,
-    loadMore: () => setAtEnd(hasNextPage),
+    items: useMemo(() => pages && listItems(pages), [pages]),
+    shownFilter: pages?.[0].filter,
+    allFolded: pages?.[0].folding.all ?? false,
     toggleSession: useCallback((id) => refold((folding) => toggleFold(folding, id)), [refold]),
     toggleAll: () => refold(({ all }) => ({ all: !all, except: [] })),
   };
 }
+
+/** How many of a session's scans match. Null with no search. */
+export const useMatchCount = (filter, { id, lastSeq }) =>
+  useStoreQuery(['matches', filter, id, lastSeq], async ({ store }, signal) => {
+    if (!isFiltered(filter)) return null;
+    const groups = await store.browse.matches(filter, { session: { lastSeq }, signal });
+    return groups.get(id)?.quantities.size ?? 0;
+  }).data;

@@ -3,26 +3,21 @@ import { router } from 'expo-router';
 
 import { useCore } from '../../contexts/CoreContext';
 import { usePrompts } from '../../contexts/PromptContext';
-import { useScanBatches } from '../../hooks/useScanBatches';
+import { useDeleteScans } from '../../hooks/useDeleteScans';
+import { useRenameSession } from '../../hooks/useRenameSession';
+import { useShareSheet } from '../../hooks/useShareSheet';
 import { t } from '../../locales';
-import { scanCount, sessionSpan, sessionTitle } from '../../utils/sessionText';
-import { nameProblem } from '../../utils/validation';
+import { joinFacts, scanCount, sessionSpan, sessionTitle } from '../../utils/sessionText';
+import { usePutUnderList } from '../lists/usePutUnderList';
+import { totalsRoute } from '../totals/totalsRoute';
 
-export function useSessionMenu() {
-  const { store, scanner } = useCore();
-  const { openMenu: showMenu, askText, confirm, report } = usePrompts();
-  const batches = useScanBatches();
-
-  async function rename({ id, name }) {
-    const newName = await askText({
-      title: t('session.rename'),
-      label: t('session.name'),
-      initial: name ?? '',
-      problem: nameProblem,
-    });
-    if (newName === undefined) return;
-    await report(t('errors.save'), () => store.sessions.rename(id, newName, Date.now()));
-  }
+export function useSessionMenu(hasLists) {
+  const { scanner } = useCore();
+  const { openMenu, confirm, report } = usePrompts();
+  const deleteScans = useDeleteScans();
+  const rename = useRenameSession();
+  const share = useShareSheet();
+  const putUnderList = usePutUnderList();
 
   const resume = ({ id }) =>
     report(t('errors.change'), async () => {
@@ -33,35 +28,27 @@ export function useSessionMenu() {
   async function remove(session) {
     const sure = await confirm({
       title: t('session.deleteTitle', { title: sessionTitle(session) }),
-      message: t('session.deleteMessage', { scans: scanCount(session.count) }),
+      message: t('session.deleteMessage', { scans: scanCount(session.count, session.items) }),
     });
-    if (sure) batches.remove({ sessionId: session.id });
+    if (sure) deleteScans({ sessionId: session.id });
   }
 
-  const choice = (key, icon, value, tone) => ({
-    label: t(key),
-    icon,
-    value,
-    destructive: Boolean(tone),
-  });
+  const row = (key, icon, value) => ({ label: t(key), icon, value });
 
-  return async function openMenu(session) {
-    const action = await showMenu({
+  return async function openSessionMenu(session) {
+    const ended = session.endedAt !== null;
+    const scope = { sessionIds: [session.id] };
+    const action = await openMenu({
       title: sessionTitle(session),
-      message: `${sessionSpan(session)} · ${scanCount(session.count)}`,
+      message: joinFacts(sessionSpan(session), scanCount(session.count, session.items)),
       items: [
-        session.endedAt !== null && choice('session.resume', 'play-outline', resume),
-        choice('session.totals', 'calculator-outline', ({ id }) =>
-          router.navigate(`/totals/${id}`),
-        ),
-        choice('session.rename', 'pencil-outline', rename),
-        choice('session.shareCsv', 'share-outline', ({ id, name }) =>
-          batches.shareCsv({ sessionId: id }, name),
-        ),
-        choice('session.shareText', 'share-outline', batches.shareAsText),
-        choice('session.shareTotals', 'share-outline', batches.shareTotals),
-        choice('common.delete', 'trash-outline', remove, 'danger'),
-      ].filter(Boolean),
+        row('session.totals', 'calculator-outline', () => router.navigate(totalsRoute(scope))),
+        row('common.share', 'share-outline', () => share(scope)),
+        row('session.rename', 'pencil-outline', rename),
+        ended && row('session.resume', 'play-outline', resume),
+        ended && hasLists && row('session.putUnderList', 'list-outline', putUnderList),
+        { ...row('common.delete', 'trash-outline', remove), destructive: true },
+      ],
     });
     action?.(session);
   };

@@ -1,74 +1,80 @@
-// The strip that answers each scan, with Undo and Add one.
-import { router } from 'expo-router';
-import { useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+// The strip that answers each scan. After 5 s it stays as the quiet Last scan strip.
+import { StyleSheet, View } from 'react-native';
 
-import ToastSummary, { OUTCOMES } from './ToastSummary';
+import ToastSummary from './ToastSummary';
 import { usePressedScan } from './usePressedScan';
+import { useToastActions } from './useToastActions';
 import { RADIUS, SHADOW, SPACE } from '../../constants/metrics';
 import { TEXT_SCALE } from '../../constants/typography';
-import { useCore } from '../../contexts/CoreContext';
 import { usePalette } from '../../contexts/PaletteContext';
-import { usePrompts } from '../../contexts/PromptContext';
 import { t } from '../../locales';
-import Button from '../ui/Button';
-import ButtonRow from '../ui/ButtonRow';
+import AppText from '../ui/AppText';
 import Touchable from '../ui/Touchable';
 
+const onCard = (icon, tone) => ({
+  icon,
+  tone,
+  fill: 'card',
+  edge: tone,
+  ink: 'text',
+  action: 'accent',
+});
+const solid = (icon, fill, ink, edge = fill) => ({ icon, fill, edge, ink, tone: ink, action: ink });
+
+const LOOKS = {
+  saved: onCard('checkmark-circle', 'success'),
+  seenBefore: onCard('repeat', 'accent'),
+  duplicate: solid('warning', 'amber', 'onAmber'),
+  notOnList: solid('close-circle', 'red', 'onFilled'),
+  quiet: solid('time-outline', 'glass', 'onGlass', 'glassEdge'),
+};
+
+const BUTTONS = {
+  undo: 'scan.undo',
+  addOne: 'scan.addOne',
+  quantity: 'quantity.label',
+  note: 'scan.note',
+};
+
 // It is not remounted for a new scan, since that would drop a press in progress.
-export default function Toast({ scan }) {
-  const { scanner } = useCore();
-  const { report } = usePrompts();
+export default function Toast({ scan, fresh }) {
   const palette = usePalette();
-  const [, setHeld] = useState(false);
-  const pressProps = usePressedScan(scan, setHeld);
-
-  const undo = (pressed) =>
-    report(t('errors.delete'), async () => {
-      await scanner.undo(pressed);
-      AccessibilityInfo.announceForAccessibility(t('scan.undone'));
-    });
-
-  const duplicate = scan.outcome === 'duplicate';
-  const colours = duplicate
-    ? { backgroundColor: palette.amber, borderColor: palette.amber }
-    : { backgroundColor: palette.card, borderColor: palette[OUTCOMES[scan.outcome].tone] };
-  const tone = duplicate ? 'onAmber' : 'accent';
+  const actions = useToastActions();
+  const pressProps = usePressedScan({ ...scan, fresh });
+  const look = LOOKS[fresh ? scan.outcome : 'quiet'];
+  const colours = { backgroundColor: palette[look.fill], borderColor: palette[look.edge] };
 
   return (
-    <View role="alert" testID="toast" style={[styles.toast, colours]}>
-      <Touchable
-        accessibilityHint={t('scan.openDetail')}
-        {...pressProps(({ id }) => router.navigate(`/scan/${id}`))}
-      >
-        <ToastSummary scan={scan} />
+    <View role={fresh ? 'alert' : undefined} testID="toast" style={[styles.toast, colours]}>
+      <Touchable accessibilityHint={t('scan.openDetail')} {...pressProps(actions.open)}>
+        <ToastSummary scan={scan} fresh={fresh} look={look} />
       </Touchable>
-      <ButtonRow>
-        <Button
-          label={t('scan.undo')}
-          icon="arrow-undo"
-          tone={tone}
-          largestScale={TEXT_SCALE.overCamera}
-          {...pressProps(undo)}
-        />
-        <Button
-          label={t('scan.addOne')}
-          icon="add"
-          tone={tone}
-          largestScale={TEXT_SCALE.overCamera}
-          {...pressProps(scanner.addOne)}
-        />
-      </ButtonRow>
+      <View style={[styles.buttons, { borderColor: `${palette[look.ink]}33` }]}>
+        {Object.entries(BUTTONS).map(([name, label]) => (
+          <Touchable
+            key={name}
+            aria-label={t(label)}
+            repeatable={name === 'addOne'}
+            style={styles.button}
+            {...pressProps(actions[name])}
+          >
+            <AppText
+              variant="label"
+              tone={look.action}
+              numberOfLines={1}
+              maxFontSizeMultiplier={TEXT_SCALE.button}
+            >
+              {t(label)}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    gap: SPACE.md,
-    padding: SPACE.md,
-    borderRadius: RADIUS.row,
-    borderWidth: 3,
-    boxShadow: SHADOW.toast,
-  },
+  toast: { borderRadius: RADIUS.card, borderWidth: 2, boxShadow: SHADOW.toast, overflow: 'hidden' },
+  buttons: { flexDirection: 'row', marginHorizontal: SPACE.xs, borderTopWidth: 1 },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,92 +1,95 @@
-// The counter, the torch, and the duplicate alert with its window.
+// The one top row: the counter, which opens Totals, and the torch, zoom and duplicate alert.
+import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { TEXT_SCALE } from '../../constants/typography';
 import { useScannerState } from '../../contexts/CoreContext';
-import { usePrompts } from '../../contexts/PromptContext';
 import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
 import { t } from '../../locales';
-import { WINDOW_PRESETS, windowLabel } from '../../utils/duplicateWindow';
+import { itemCount, joinFacts } from '../../utils/sessionText';
+import { totalsRoute } from '../totals/totalsRoute';
 import AppText from '../ui/AppText';
 import { Glass, GlassButton } from '../ui/Glass';
 import Row from '../ui/Row';
+import Touchable from '../ui/Touchable';
+
+const ON_GLASS = { tone: 'onGlass', maxFontSizeMultiplier: TEXT_SCALE.button };
 
 function Counter() {
-  const count = useScannerState((state) => state.session?.count ?? 0);
+  const session = useScannerState((state) => state.session);
+  const list = useScannerState((state) => state.list);
+  const count = session?.count ?? 0;
+  const items = session && session.items !== count && itemCount(session.items);
+  // The figure comes first, since a long name is cut.
+  const detail = list
+    ? joinFacts(t('scan.progress', list), items, session?.name ?? list.name)
+    : joinFacts(items, session?.name);
+  const scope = list ? { listId: list.id } : { sessionIds: session ? [session.id] : [] };
+
   return (
-    <Glass style={styles.counter}>
-      <AppText
-        variant="title"
-        tone="onGlass"
-        centred
-        maxFontSizeMultiplier={TEXT_SCALE.overCamera}
-        style={styles.count}
-      >
-        {t('scan.counter', { count: String(count) })}
-      </AppText>
-    </Glass>
+    <Touchable
+      accessibilityHint={t('scan.counterHint')}
+      onPress={() => router.navigate(totalsRoute(scope))}
+      style={styles.counter}
+    >
+      <Glass style={styles.counterGlass}>
+        <AppText variant="label" {...ON_GLASS} style={styles.figures}>
+          {t('scan.counter', { count: String(count) })}
+        </AppText>
+        {detail !== '' && (
+          <AppText variant="caption" {...ON_GLASS} numberOfLines={1} style={styles.figures}>
+            {detail}
+          </AppText>
+        )}
+      </Glass>
+    </Touchable>
   );
 }
 
-export default function TopBar({ torch, onTorch }) {
-  const settings = useSettingsStore();
-  const { show } = usePrompts();
-  const alertOn = useSetting('duplicateAlert');
-  const window = windowLabel({
-    duplicateAnyTime: useSetting('duplicateAnyTime'),
-    duplicateWindowSec: useSetting('duplicateWindowSec'),
-  });
-
-  async function chooseWindow() {
-    const change = await show({
-      title: t('window.title'),
-      message: t('window.explanation'),
-      choices: WINDOW_PRESETS.map(({ label, change: value }) => ({
-        label,
-        value,
-        ...(label === window && { look: 'filled', icon: 'checkmark' }),
-      })),
-    });
-    if (change) settings.change(change);
-  }
-
+function Toggle({ on, icons, tone = 'aim', ...props }) {
   return (
-    <Row wrap style={styles.bar}>
-      <Row style={styles.counterRoom}>
-        <Counter />
-      </Row>
-      <Row style={styles.controls}>
-        <GlassButton
-          role="switch"
-          label={t('scan.torch')}
-          aria-checked={torch}
-          icon={torch ? 'flashlight' : 'flashlight-outline'}
-          tone={torch ? 'aim' : 'onGlass'}
-          onPress={() => onTorch(!torch)}
-        />
-        <GlassButton
-          role="switch"
-          label={t('scan.alert')}
-          aria-checked={alertOn}
-          icon={alertOn ? 'notifications' : 'notifications-off-outline'}
-          tone={alertOn ? 'amber' : 'onGlass'}
-          onPress={() => settings.change({ duplicateAlert: !alertOn })}
-        />
-        <GlassButton
-          text={window}
-          label={t('scan.windowButton', { window })}
-          onPress={chooseWindow}
-        />
-      </Row>
+    <GlassButton
+      role="switch"
+      aria-checked={on}
+      icon={icons[on ? 0 : 1]}
+      tone={on ? tone : 'onGlass'}
+      {...props}
+    />
+  );
+}
+
+export default function TopBar({ torch, onTorch, zoomed, onZoom }) {
+  const settings = useSettingsStore();
+  const alertOn = useSetting('duplicateAlert');
+  return (
+    <Row style={styles.bar}>
+      <Counter />
+      <Toggle
+        label={t('scan.torch')}
+        on={torch}
+        icons={['flashlight', 'flashlight-outline']}
+        onPress={() => onTorch(!torch)}
+      />
+      <GlassButton
+        label={t(zoomed ? 'scan.zoomOut' : 'scan.zoomIn')}
+        icon="search"
+        tone={zoomed ? 'aim' : 'onGlass'}
+        onPress={onZoom}
+      />
+      <Toggle
+        label={t('scan.alert')}
+        on={alertOn}
+        icons={['notifications', 'notifications-off-outline']}
+        tone="amber"
+        onPress={() => settings.change({ duplicateAlert: !alertOn })}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { justifyContent: 'space-between', columnGap: 6, rowGap: 6 },
-  // On a narrow screen the counter takes two lines, before the controls take a row of their own.
-  counterRoom: { flexGrow: 1, flexBasis: 104 },
-  counter: { flexShrink: 1 },
-  count: { flexShrink: 1, fontVariant: ['tabular-nums'] },
-  controls: { marginLeft: 'auto', columnGap: 6 },
+  bar: { alignItems: 'flex-start', columnGap: 6, pointerEvents: 'box-none' },
+  counter: { flexShrink: 1, marginRight: 'auto' },
+  counterGlass: { flexDirection: 'column', alignItems: 'flex-start', gap: 0 },
+  figures: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
 });

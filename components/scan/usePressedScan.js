@@ -4,8 +4,8 @@ import { useRef } from 'react';
 // A browser's click comes a moment after the finger lifts.
 const CLICK_DELAY = 300;
 
-/** Returns `pressProps(action)`. `onHold` is told when a finger goes down and up. */
-export function usePressedScan(shown, onHold) {
+/** Returns `pressProps(action)`. */
+export function usePressedScan(shown) {
   const pressed = useRef(null);
   const forgetting = useRef(null);
 
@@ -14,13 +14,9 @@ export function usePressedScan(shown, onHold) {
     onPressIn() {
       clearTimeout(forgetting.current);
       pressed.current = shown;
-      onHold(true);
     },
     onPressOut() {
-      forgetting.current = setTimeout(() => {
-        pressed.current = null;
-        onHold(false);
-      }, CLICK_DELAY);
+      forgetting.current = setTimeout(() => (pressed.current = null), CLICK_DELAY);
     },
     onPress() {
       // A screen reader presses without a finger.

@@ -3,20 +3,19 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import SettingSwitch from './SettingSwitch';
-import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
+import { useSettingsStore } from '../../contexts/SettingsContext';
+import { useDuplicateWindow } from '../../hooks/useDuplicateWindow';
 import { t } from '../../locales';
-import { WINDOW_PRESETS, windowLabel, windowOf } from '../../utils/duplicateWindow';
+import { windowOf } from '../../utils/duplicateWindow';
 import { parseWindowSeconds } from '../../utils/settings';
-import AppText from '../ui/AppText';
+import WindowChoices from '../scan/WindowChoices';
 import Card from '../ui/Card';
-import RadioGroup from '../ui/RadioGroup';
 import TextField from '../ui/TextField';
 
 export default function DuplicatesCard() {
   const { change } = useSettingsStore();
-  const duplicateWindowSec = useSetting('duplicateWindowSec');
-  const duplicateAnyTime = useSetting('duplicateAnyTime');
-  const current = windowLabel({ duplicateAnyTime, duplicateWindowSec });
+  const window = useDuplicateWindow();
+  const timed = !window.duplicateAnyTime && !window.duplicateFromNow;
   // What is being typed, and the window from before the typing began.
   const [typing, setTyping] = useState(null);
   const invalid = typing !== null && parseWindowSeconds(typing.text) === null;
@@ -24,39 +23,27 @@ export default function DuplicatesCard() {
   useFocusEffect(useCallback(() => () => setTyping(null), []));
 
   function type(text) {
-    const before = typing?.before ?? { duplicateAnyTime, duplicateWindowSec };
+    const before = typing?.before ?? window;
     const seconds = parseWindowSeconds(text);
     setTyping({ text, before });
     // On the way to a refused 5000, the 500 must not stay in force.
     change(seconds === null ? before : windowOf(seconds));
   }
 
-  function choose(preset) {
-    setTyping(null);
-    change(preset.change);
-  }
-
   return (
     <Card title={t('settings.duplicates')}>
       <SettingSwitch name="duplicateAlert" label={t('scan.alert')} hint={t('settings.alertHint')} />
-      <RadioGroup
-        label={t('window.title')}
-        options={WINDOW_PRESETS}
-        value={WINDOW_PRESETS.find((preset) => preset.label === current)}
-        labelOf={(preset) => preset.label}
-        onChange={choose}
-      />
+      <WindowChoices onChoose={() => setTyping(null)} />
       <TextField
         label={t('window.field')}
         input="number"
-        value={typing?.text ?? (duplicateAnyTime ? '' : String(duplicateWindowSec))}
+        limit={4}
+        value={typing?.text ?? (timed ? String(window.duplicateWindowSec) : '')}
         problem={invalid && t('window.invalid')}
+        hint={t('window.explanation')}
         onChangeText={type}
         onBlur={() => !invalid && setTyping(null)}
       />
-      <AppText variant="caption" tone="muted">
-        {`${t('window.explanation')} ${t('settings.anyTimeHint')}`}
-      </AppText>
     </Card>
   );
 }

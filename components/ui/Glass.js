@@ -10,9 +10,9 @@ import { TEXT_SCALE } from '../../constants/typography';
 import { usePalette } from '../../contexts/PaletteContext';
 
 export function Glass({ style, children, ...props }) {
-  const backgroundColor = usePalette().glass;
+  const { glass: backgroundColor, glassEdge } = usePalette();
   return (
-    <View style={[styles.glass, style]} {...props}>
+    <View style={[styles.glass, { borderColor: glassEdge }, style]} {...props}>
       {Platform.OS === 'ios' && (
         <BlurView tint="dark" intensity={80} style={StyleSheet.absoluteFill} />
       )}
@@ -27,10 +27,11 @@ export function GlassButton({ icon, text, label = text, tone = 'onGlass', style,
   return (
     <Touchable aria-label={label} style={style} {...props}>
       <Glass style={!text && styles.round}>
-        {icon && <Icon name={icon} tone={tone} />}
+        {icon && <Icon name={icon} size={text ? 18 : 20} tone={tone} />}
         {text && (
           <AppText
-            variant="chip"
+            variant="label"
+            numberOfLines={2}
             tone={tone}
             centred
             maxFontSizeMultiplier={TEXT_SCALE.overCamera}
@@ -51,13 +52,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minHeight: TARGET,
-    paddingHorizontal: 14,
-    paddingVertical: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 1,
     borderRadius: RADIUS.pill,
     overflow: 'hidden',
     // Shows the pill's edge in the dark.
     borderWidth: 1,
-    borderColor: 'rgba(255, 255, 255, 0.25)',
   },
   round: { paddingHorizontal: 0 },
   text: { flexShrink: 1 },

@@ -15,6 +15,7 @@ export default function ListRow({
   chevron,
   checked,
   destructive,
+  style,
   ...props
 }) {
   const isRadio = checked !== undefined;
@@ -24,7 +25,7 @@ export default function ListRow({
       aria-label={label}
       aria-checked={checked}
       accessibilityHint={[value, hint].filter(Boolean).join('. ')}
-      style={styles.row}
+      style={[styles.row, style]}
       {...props}
     >
       {icon && <Icon name={icon} size={22} tone={destructive ? 'danger' : 'accent'} />}

@@ -2,14 +2,14 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import AppText from './AppText';
-import { showControls } from '../../utils/text';
+import { visibleText } from '../../utils/visibleText';
 
 export default function LongText({ text }) {
   return (
     <ScrollView nestedScrollEnabled tabIndex={0} style={styles.area}>
-      <AppText selectable>{showControls(text)}</AppText>
+      <AppText selectable>{visibleText(text)}</AppText>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ area: { maxHeight: 220 } });
+const styles = StyleSheet.create({ area: { maxHeight: 170 } });

@@ -78,7 +78,7 @@ test('pages, under any filter and folding, add up to the whole list; select-all 
       ).toEqual(expected);
 
       const selected = [...(await rig.store.browse.matches(filter)).values()].flatMap((group) => [
-        ...group.keys(),
+        ...group.quantities.keys(),
       ]);
       expect(new Set(selected)).toEqual(new Set(matches.map((scan) => scan.seq)));
     }),

@@ -1,0 +1,54 @@
+// The row under the toast: Type a code, Scan options with the window in force, and End session.
+import { StyleSheet } from 'react-native';
+
+import ScanOptions from './ScanOptions';
+import TypeCode from './TypeCode';
+import { useCore, useScannerState } from '../../contexts/CoreContext';
+import { usePrompts } from '../../contexts/PromptContext';
+import { useDuplicateWindow } from '../../hooks/useDuplicateWindow';
+import { t } from '../../locales';
+import { windowLabel } from '../../utils/duplicateWindow';
+import { GlassButton } from '../ui/Glass';
+import Row from '../ui/Row';
+
+export default function BottomControls() {
+  const { scanner } = useCore();
+  const { openSheet, report } = usePrompts();
+  const sessionOpen = useScannerState((state) => state.session !== null);
+  const window = windowLabel(useDuplicateWindow());
+
+  return (
+    <Row style={styles.row}>
+      <GlassButton
+        icon="keypad"
+        text={t('typeCode.short')}
+        label={t('typeCode.title')}
+        onPress={() =>
+          openSheet({
+            title: t('typeCode.title'),
+            typing: true,
+            render: (close) => <TypeCode onDone={close} />,
+          })
+        }
+      />
+      <GlassButton
+        icon="options"
+        text={window}
+        label={t('options.title')}
+        accessibilityHint={t('window.inForce', { window })}
+        onPress={() => openSheet({ title: t('options.title'), render: () => <ScanOptions /> })}
+        style={styles.options}
+      />
+      <GlassButton
+        text={t('scan.endSession')}
+        disabled={!sessionOpen}
+        onPress={() => report(t('errors.change'), scanner.endSession)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { columnGap: 6, pointerEvents: 'box-none' },
+  options: { flexShrink: 1, marginRight: 'auto' },
+});

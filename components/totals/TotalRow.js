@@ -1,0 +1,90 @@
+// One line of Totals. With a list, it also has what was expected and the difference.
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_LENGTH } from '../../constants/limits';
+import { RADIUS, SHADOW, SPACE } from '../../constants/metrics';
+import { usePalette } from '../../contexts/PaletteContext';
+import { formatNumber, t } from '../../locales';
+import { formatLabel } from '../../utils/formatInfo';
+import { scanCount } from '../../utils/sessionText';
+import { excerpt } from '../../utils/visibleText';
+import AppText from '../ui/AppText';
+import Badge from '../ui/Badge';
+import CodeText from '../ui/CodeText';
+import Row from '../ui/Row';
+import Touchable from '../ui/Touchable';
+
+function badgeOf({ format, total, expected, notOnList }) {
+  if (format) return { label: formatLabel(format) };
+  if (notOnList) return { label: t('scan.notOnList'), tone: 'danger' };
+  if (total === 0 && expected !== 0) return { label: t('totals.filters.missing'), tone: 'muted' };
+  const found = expected === null || total === expected;
+  return {
+    label: t(found ? 'totals.found' : 'totals.filters.different'),
+    tone: found ? 'success' : 'warning',
+  };
+}
+
+function TotalRow({ line, onOpen }) {
+  const { text, name, total, scans, expected = null } = line;
+  const badge = badgeOf(line);
+  const count =
+    expected === null
+      ? t('common.times', { count: total })
+      : t('common.progress', { done: total, total: expected });
+  const gap = expected === null ? 0 : total - expected;
+  const difference = gap !== 0 && `${gap > 0 ? '+' : '−'}${formatNumber(Math.abs(gap))}`;
+  const label = [name, excerpt(text, MAX_LENGTH.rowText), count, difference, badge.label];
+
+  return (
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      onPress={() => onOpen(line)}
+      style={[styles.row, { backgroundColor: usePalette().card }]}
+    >
+      <View style={styles.texts}>
+        {name && (
+          <AppText variant="strong" numberOfLines={2}>
+            {name}
+          </AppText>
+        )}
+        <CodeText text={text} {...(name && { variant: 'caption', tone: 'muted' })} />
+        <Row wrap style={styles.badges}>
+          <Badge {...badge} />
+          {scans > 0 && scans !== total && (
+            <AppText variant="caption" tone="muted">
+              {scanCount(scans)}
+            </AppText>
+          )}
+        </Row>
+      </View>
+      <View style={styles.figures}>
+        <AppText variant="title">{count}</AppText>
+        {difference && (
+          <AppText variant="label" tone="warning">
+            {difference}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+export default memo(TotalRow);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    marginHorizontal: SPACE.lg,
+    marginVertical: SPACE.xs,
+    padding: SPACE.md,
+    borderRadius: RADIUS.row,
+    boxShadow: SHADOW.row,
+  },
+  texts: { flex: 1 },
+  badges: { marginTop: SPACE.xs },
+  figures: { alignItems: 'flex-end', maxWidth: '45%' },
+});
