@@ -37,7 +37,6 @@ export default {
     link: 'This link leads to no screen of the app',
     scan: 'Scan not found',
     code: 'Code not found',
-    session: 'Session not found',
     image: 'Image not found',
     hint: 'It may have been deleted.',
   },

@@ -25,7 +25,6 @@ export default {
     deleteMessage: 'Photos and notes go too. This cannot be undone.',
     selecting: 'Selecting',
     deleting: 'Deleting',
-    exporting: 'Exporting',
   },
   session: {
     open: 'Current',

@@ -99,7 +99,7 @@ test('a selection is shared as a CSV file, and deleted with its photos', async (
   await press('Delete selected');
   expect(shows('Delete 2 scans?')).toBe(true);
   await press('Delete');
-  expect([texts(), disk.files('documents/thumbnails').length, shows(/^1 scan ·/)]).toEqual([
+  expect([texts(), disk.files('documents/thumbnails').length, shows('1 scan')]).toEqual([
     ['two'],
     1,
     true,
@@ -111,7 +111,8 @@ test.each([
   ['/scan/unknown/edit', 'Scan not found'],
   ['/scan/..%2FSQLite%2Fhistory.db/photo', 'Image not found'],
   ['/code/unknown', 'Code not found'],
-  ['/totals/unknown', 'Session not found'],
+  ['/totals?sessions=unknown', 'Nothing counted yet'],
+  ['/totals?list=unknown', 'List not found'],
   ['/nowhere', 'Page not found'],
 ])('%s says %s', async (url, message) => {
   await launch({ url });

@@ -69,8 +69,8 @@ test('Copy, Show as QR, the other scans of a code, and Delete', async ({ app, pa
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await app.open();
   await app.scan(qr('Tür 3'));
-  await app.button('Add one').click();
-  await app.text('Seen before').click();
+  await app.enter('Type a code', 'Tür 3');
+  await app.text(/^(Seen before|Duplicate)$/).click();
   await expect(app.text('Also scanned 1 other time')).toBeVisible();
   await app.button('Copy').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Tür 3');

@@ -79,9 +79,10 @@ test('a session is renamed, totalled, shared, continued, and deleted after a pro
   await app.answer('Save');
   await app.text('Aisle 4').waitFor();
 
-  const scans = await app.downloadCsv(() => app.sessionMenu('Share as CSV'));
-  const totals = await app.downloadCsv(() => app.sessionMenu('Share totals'));
-  const { bytes } = await app.download(() => app.sessionMenu('Share as text'));
+  const share = (choice) => () => app.sessionMenu('Share').then(() => app.answer(choice));
+  const scans = await app.downloadCsv(share('Scans CSV'));
+  const totals = await app.downloadCsv(share('Totals CSV'));
+  const { bytes } = await app.download(share('Text'));
   expect(scans).toHaveLength(212);
   expect(totals.reduce((sum, { count }) => sum + Number(count), 0)).toBe(212);
   expect(bytes.toString().split('\n')).toEqual(scans.map((scan) => scan.text));

@@ -52,8 +52,7 @@ test('check 3: a ticket again within 60 s is a duplicate, with an amber toast an
   page,
 }) => {
   await app.open();
-  await app.button('Duplicate window: 3 s').click();
-  await app.answer('1 min');
+  await app.chooseOption('1 min');
   await app.scan(qr('TKT-0017'));
   await app.play([[null, 3500]]);
   await app.scan(qr('TKT-0017'));

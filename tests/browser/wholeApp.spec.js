@@ -70,6 +70,6 @@ test('settings take effect at once and survive a reload', async ({ app, page }) 
     await expect(app.toggle(name)).toBeChecked({ checked });
   await expect(app.radio('Any time')).toBeChecked();
   await app.goTo('History');
-  await expect(app.text(/^1 scan ·/)).toBeVisible();
+  await expect(app.text('1 scan')).toBeVisible();
   await expect(app.row('read').locator('img')).toHaveCount(0);
 });

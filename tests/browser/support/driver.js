@@ -96,6 +96,21 @@ export async function createDriver(page, address) {
       return app.downloadCsv(() => app.button('Export all history').click());
     },
 
+    async chooseOption(name) {
+      await app.button('Scan options').click();
+      await app.radio(name).click();
+      await app.answer('Close');
+    },
+
+    /** Fills in one of Scan's sheets: 'Quantity', 'Note' or 'Type a code'. */
+    async enter(sheet, text) {
+      await app.button(sheet).click();
+      await app.dialog.getByRole('textbox').fill(text);
+      await app.answer('Save');
+    },
+
+    openTotals: () => app.button(/ in this session/).click(),
+
     async sessionMenu(choice) {
       await app
         .button(/^Session actions/)

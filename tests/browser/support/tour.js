@@ -1,6 +1,7 @@
 // Walks through every screen and dialog, calling `visit(name)` at each.
 import { qr } from './driver';
 import { tapIntoSqlite } from './storage';
+import { tourCounting } from './tourCounting';
 
 const LONG_TEXT = `https://example.org/assets/${'pump-station-'.repeat(12)}7`;
 const RIGHT_TO_LEFT = 'مخزن ٥، الرف العلوي: صندوق قطع الغيار الكبيرة';
@@ -25,16 +26,7 @@ async function tourScanning(app, visit, runSql) {
   await app.scan({ format: 'code128', text: 'BIN-A42' }, qr(LONG_TEXT), qr('TICKET-0017'));
   await app.hold('TICKET-0017');
   await visit('scan-saved');
-  await app.button('Add one').click();
-  await app.text('Seen before').waitFor();
-  await visit('scan-seen-before');
-  await app.play([[null, 1700]]);
-  await app.hold('TICKET-0017');
-  await app.text('Duplicate').waitFor();
-  await visit('scan-duplicate');
-  await app.button(/^Duplicate window/).click();
-  await visit('scan-window');
-  await app.answer('Cancel');
+  await tourCounting(app, visit);
 
   await runSql('PRAGMA max_page_count = 1');
   await app.loadCodes([qr('9'.repeat(1500))]);
@@ -79,11 +71,15 @@ async function tourHistory(app, visit) {
     .click();
   await visit('history-menu');
   await app.answer('Totals');
-  await app.text('×3').waitFor();
+  await app.row(/^TICKET-0017/).waitFor();
   await visit('totals');
+  await app.row(/^TICKET-0017/).click();
+  await app.button('Quantity 144').waitFor();
+  await visit('totals-line');
+  await app.answer('Close');
   await app.button('Back').click();
   await app.button('Select').click();
-  await app.checkbox(/BIN-A42/).click();
+  await app.checkbox(/BIN-A42, Code 128/).click();
   await visit('history-select');
   await app.button('Delete selected').click();
   await visit('history-delete');
