@@ -46,7 +46,7 @@ export function useSessionMenu(hasLists) {
         row('common.share', 'share-outline', () => share(scope)),
         row('session.rename', 'pencil-outline', rename),
         ended && row('session.resume', 'play-outline', resume),
-        ended && hasLists && row('session.putUnderList', 'list-outline', putUnderList),
+        ended && hasLists && row('lists.putUnder', 'list-outline', putUnderList),
         { ...row('common.delete', 'trash-outline', remove), destructive: true },
       ],
     });

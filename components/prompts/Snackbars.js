@@ -40,7 +40,11 @@ export function TaskProgress({ task }) {
   if (useChangedWithin(task, DISPLAY.progressDelay) || progress === 'finished') return null;
   return (
     <Bar
-      text={progress ? `${task.label}: ${t('common.progress', progress)}` : `${task.label}…`}
+      text={
+        progress
+          ? `${task.label}: ${t(progress.isPercent ? 'common.percent' : 'common.progress', progress)}`
+          : `${task.label}…`
+      }
       start={<ActivityIndicator aria-hidden color={PALETTES.dark.onGlass} />}
       end={
         task.cancel && (

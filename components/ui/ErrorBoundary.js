@@ -1,10 +1,10 @@
 // Shows a way back when what is inside throws. The scanner lives outside React, and goes on.
-import { router } from 'expo-router';
 import { Component } from 'react';
 
 import Button from './Button';
 import EmptyState from './EmptyState';
 import { t } from '../../locales';
+import { goToScan } from '../../services/navigation';
 
 // The error itself is not shown: its text could hold a scan.
 export default class ErrorBoundary extends Component {
@@ -12,9 +12,8 @@ export default class ErrorBoundary extends Component {
 
   static getDerivedStateFromError = () => ({ failed: true });
 
-  goToScan = () => {
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate('/');
+  leave = () => {
+    goToScan();
     this.setState({ failed: false });
   };
 
@@ -26,7 +25,7 @@ export default class ErrorBoundary extends Component {
         title={t('common.crashed')}
         hint={t('common.crashedHint')}
       >
-        <Button label={t('common.backToScan')} look="filled" onPress={this.goToScan} />
+        <Button label={t('common.backToScan')} look="filled" onPress={this.leave} />
       </EmptyState>
     );
   }

@@ -21,6 +21,7 @@ export default {
     pasteRefused: 'That paste has {length} characters, and was left out. The limit is {limit}.',
     items: { one: '1 item', other: '{count} items' },
     scansAndItems: '{scans} ({items})',
+    percent: '{done}%',
     progress: '{done} of {total}',
     scans: { one: '1 scan', other: '{count} scans' },
     sessions: { one: '1 session', other: '{count} sessions' },

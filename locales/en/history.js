@@ -37,7 +37,6 @@ export default {
     name: 'Session name',
     resume: 'Continue',
     totals: 'Totals',
-    putUnderList: 'Put under a list',
     matches: '{matches} of {scans}',
     deleteTitle: 'Delete “{title}”?',
     deleteMessage: 'This deletes {scans}, with any photos and notes. It cannot be undone.',
