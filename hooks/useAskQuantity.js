@@ -6,7 +6,7 @@ import { t } from '../locales';
 import { parseQuantity, quantityProblem } from '../utils/validation';
 import { excerpt } from '../utils/visibleText';
 
-/** What a sheet about one scan says under its title. */
+/** What a sheet about one scan is titled. */
 export const nameOf = (scan) => scan.entry?.name ?? excerpt(scan.text, MAX_LENGTH.toastText);
 
 export const QUANTITY_FIELD = {
@@ -22,8 +22,7 @@ export function useAskQuantity() {
   return (scan) =>
     askText({
       ...QUANTITY_FIELD,
-      title: t('quantity.label'),
-      message: nameOf(scan),
+      title: nameOf(scan),
       initial: String(scan.quantity),
       problem: quantityProblem,
       save: (typed) => scanner.setQuantity(scan, parseQuantity(typed)),

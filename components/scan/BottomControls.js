@@ -1,5 +1,5 @@
 // The row under the toast: Type a code, Scan options with the window in force, and End session.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import ScanOptions from './ScanOptions';
 import TypeCode from './TypeCode';
@@ -11,17 +11,20 @@ import { windowLabel } from '../../utils/duplicateWindow';
 import { GlassButton } from '../ui/Glass';
 import Row from '../ui/Row';
 
+const ROOMY_WIDTH = 380;
+
 export default function BottomControls() {
   const { scanner } = useCore();
   const { openSheet, report } = usePrompts();
   const sessionOpen = useScannerState((state) => state.session !== null);
+  const narrow = useWindowDimensions().width < ROOMY_WIDTH;
   const window = windowLabel(useDuplicateWindow());
 
   return (
     <Row style={styles.row}>
       <GlassButton
         icon="keypad"
-        text={t('typeCode.short')}
+        text={t(narrow ? 'typeCode.short' : 'typeCode.title')}
         label={t('typeCode.title')}
         onPress={() =>
           openSheet({

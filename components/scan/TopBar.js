@@ -1,6 +1,6 @@
 // The one top row: the counter, which opens Totals, and the torch, zoom and duplicate alert.
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TEXT_SCALE } from '../../constants/typography';
 import { useScannerState } from '../../contexts/CoreContext';
@@ -10,6 +10,7 @@ import { itemCount, joinFacts } from '../../utils/sessionText';
 import { totalsRoute } from '../totals/totalsRoute';
 import AppText from '../ui/AppText';
 import { Glass, GlassButton } from '../ui/Glass';
+import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Touchable from '../ui/Touchable';
 
@@ -58,6 +59,23 @@ function Toggle({ on, icons, tone = 'aim', ...props }) {
   );
 }
 
+// Ionicons has no zoom icon, so a plus or a minus is drawn inside its magnifier.
+function ZoomButton({ zoomed, onPress }) {
+  const tone = zoomed ? 'aim' : 'onGlass';
+  return (
+    <Touchable aria-label={t(zoomed ? 'scan.zoomOut' : 'scan.zoomIn')} onPress={onPress}>
+      <Glass style={styles.round}>
+        <View>
+          <Icon name="search-outline" size={24} tone={tone} />
+          <View style={styles.sign}>
+            <Icon name={zoomed ? 'remove' : 'add'} size={14} tone={tone} />
+          </View>
+        </View>
+      </Glass>
+    </Touchable>
+  );
+}
+
 export default function TopBar({ torch, onTorch, zoomed, onZoom }) {
   const settings = useSettingsStore();
   const alertOn = useSetting('duplicateAlert');
@@ -70,12 +88,7 @@ export default function TopBar({ torch, onTorch, zoomed, onZoom }) {
         icons={['flashlight', 'flashlight-outline']}
         onPress={() => onTorch(!torch)}
       />
-      <GlassButton
-        label={t(zoomed ? 'scan.zoomOut' : 'scan.zoomIn')}
-        icon="search"
-        tone={zoomed ? 'aim' : 'onGlass'}
-        onPress={onZoom}
-      />
+      <ZoomButton zoomed={zoomed} onPress={onZoom} />
       <Toggle
         label={t('scan.alert')}
         on={alertOn}
@@ -91,5 +104,14 @@ const styles = StyleSheet.create({
   bar: { alignItems: 'flex-start', columnGap: 6, pointerEvents: 'box-none' },
   counter: { flexShrink: 1, marginRight: 'auto' },
   counterGlass: { flexDirection: 'column', alignItems: 'flex-start', gap: 0 },
+  round: { paddingHorizontal: 0 },
+  sign: {
+    position: 'absolute',
+    inset: 0,
+    paddingRight: 3,
+    paddingBottom: 3,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   figures: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
 });

@@ -31,8 +31,7 @@ export function useToastActions() {
 
     note: (scan) =>
       askText({
-        title: t('scan.note'),
-        message: nameOf(scan),
+        title: nameOf(scan),
         label: t('scan.note'),
         input: 'prose',
         limit: MAX_LENGTH.note,

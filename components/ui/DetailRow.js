@@ -19,6 +19,6 @@ export default function DetailRow({ label, children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.md, paddingVertical: 10 },
-  label: { width: '30%' },
-  value: { flex: 1 },
+  label: { width: '30%', flexShrink: 0 },
+  value: { flex: 1, minWidth: 0 },
 });

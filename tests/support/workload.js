@@ -2,7 +2,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { openTestConnection } from './connection';
-import { openStore } from '../../database';
+import { prepareDatabase } from '../../database/migrations';
+import { createQueue } from '../../database/queue';
+import { insertScans, seqAfter } from '../../database/scanRows';
+
+const GAP = 4000;
+const PLAIN_SCAN = { isDuplicate: 0, quantity: 1, note: '', locationStatus: 'off' };
 
 /** A seeded source of numbers in [0, 1). */
 export function seededRandom(seed) {
@@ -38,25 +43,37 @@ export function mixedCodes(seed) {
   };
 }
 
-/**
- * Writes `count` scans through the app's own save, without waiting for the disk. `sessionSize(n)`
- * gives the size of the nth session.
- */
+/** Writes `count` scans, 4 s apart, in one commit. `sessionSize(n)` is the size of the nth session. */
 export async function seedDatabase(path, count, { seed = 1, sessionSize = () => 250 } = {}) {
   const connection = await openTestConnection(path);
-  const store = await openStore(connection, { newId: randomUUID, devices: {} });
-  await connection.execAsync(
-    'PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF; PRAGMA cache_size = -200000',
-  );
   const nextCode = mixedCodes(seed);
-  let scannedAt = Date.now() - (count + 3600) * 4000;
-  for (let session = 0, done = 0; done < count; session += 1) {
-    for (const end = Math.min(done + sessionSize(session), count); done < end; done += 1) {
-      scannedAt += 4000;
-      const scan = { ...nextCode(), id: randomUUID(), scannedAt, locationStatus: 'off' };
-      await store.scans.save(scan, ({ earlier }) => scannedAt - earlier?.scannedAt < 10000);
-    }
-    await store.sessions.end(scannedAt);
+  let scannedAt = Date.now() - (count + 3600) * GAP;
+
+  function nextScan(sessionId) {
+    const { format, rawText } = nextCode();
+    scannedAt += GAP;
+    const times = { seq: seqAfter(0, scannedAt), scannedAt, updatedAt: scannedAt };
+    return { ...PLAIN_SCAN, ...times, id: randomUUID(), sessionId, format, rawText, text: rawText };
   }
+
+  await createQueue(connection)(async (db) => {
+    await prepareDatabase(db);
+    await db.exec('PRAGMA journal_mode = MEMORY; PRAGMA cache_size = -800000');
+    await db.transaction(async () => {
+      for (let session = 0, done = 0; done < count; session += 1) {
+        const size = Math.min(sessionSize(session), count - done);
+        const times = { startedAt: scannedAt + GAP, endedAt: scannedAt + GAP * size };
+        const row = { ...times, id: randomUUID(), openOrder: session + 1 };
+        await db.insert('sessions', Object.keys(row), [row]);
+        for (let left = size; left > 0; left -= 1000) {
+          await insertScans(
+            db,
+            Array.from({ length: Math.min(left, 1000) }, () => nextScan(row.id)),
+          );
+        }
+        done += size;
+      }
+    });
+  });
   await connection.closeAsync();
 }
