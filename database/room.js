@@ -1,12 +1,14 @@
 // Room to delete in on a full disk. SQLite must write a deletion to its log first, so some space
 // is held back in a file, and given up when a deletion needs it.
 import { bestEffort } from '../utils/bestEffort';
-import { MEGABYTE } from '../utils/fileSizes';
+import { KILOBYTE, MEGABYTE } from '../utils/fileSizes';
 import { createPacer } from '../utils/pacer';
 import { storageCauseOf } from '../utils/storageErrors';
 
 const RESERVE_BYTES = 8 * MEGABYTE;
-const USUAL_LOG_PAGES = 1000;
+const LEFT_FOR_SCANS = 256 * KILOBYTE;
+// With a checkpoint after each commit, the log stays as small as one commit.
+const LOG_PAGES = { usual: 1000, least: 1 };
 
 // A full disk can also show as an I/O error.
 const mayBeFull = (error) => ['full', 'device'].includes(storageCauseOf(error));
@@ -15,17 +17,18 @@ export function createRoom(enqueue, { databaseFile, files }) {
   let refilling = Promise.resolve();
   let deletionsInReserve = 0;
 
-  const limitLog = (pages) =>
-    enqueue((db) => db.exec(`PRAGMA wal_autocheckpoint = ${pages}; PRAGMA wal_checkpoint`));
+  const run = (sql) => bestEffort('reserve', () => enqueue((db) => db.exec(sql)));
+  const limitLog = (pages) => run(`PRAGMA wal_autocheckpoint = ${pages}`);
+  const emptyLog = () => run('PRAGMA wal_checkpoint(TRUNCATE)');
 
-  // It takes half of the space at most, so that there is some left for scans.
   async function fillReserve() {
+    if (deletionsInReserve > 0) return;
+    const free = await files.freeBytes();
+    let missing = RESERVE_BYTES - (await databaseFile.reservedBytes());
+    await limitLog(free - missing < RESERVE_BYTES ? LOG_PAGES.least : LOG_PAGES.usual);
     const pace = createPacer();
-    let reserved = await databaseFile.reservedBytes();
-    if (reserved >= RESERVE_BYTES) return;
-    const wanted = Math.min(RESERVE_BYTES, (reserved + (await files.freeBytes())) / 2);
-    for (; reserved + MEGABYTE <= wanted && deletionsInReserve === 0; reserved += MEGABYTE) {
-      await databaseFile.reserveMore(MEGABYTE);
+    for (missing = Math.min(missing, free - LEFT_FOR_SCANS); missing > 0; missing -= MEGABYTE) {
+      await databaseFile.reserveMore(Math.min(missing, MEGABYTE));
       await pace();
     }
   }
@@ -38,15 +41,13 @@ export function createRoom(enqueue, { databaseFile, files }) {
     try {
       await refilling;
       await bestEffort('reserve', databaseFile.releaseReserve);
-      // Each commit then reuses the log of the one before.
-      await bestEffort('afterFailure', () => limitLog(1));
+      await emptyLog();
+      await limitLog(LOG_PAGES.least);
       return await work();
     } finally {
       deletionsInReserve -= 1;
-      if (deletionsInReserve === 0) {
-        await bestEffort('afterFailure', () => limitLog(USUAL_LOG_PAGES));
-        await refill();
-      }
+      await emptyLog();
+      await refill();
     }
   }
 

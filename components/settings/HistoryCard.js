@@ -1,6 +1,6 @@
 // Export all history, Rescue history and Delete all history.
 import { useHistorySize } from '../../hooks/useHistorySize';
-import { useScanBatches } from '../../hooks/useScanBatches';
+import { useShareCsv } from '../../hooks/useShareSheet';
 import { t } from '../../locales';
 import { historySize } from '../../utils/sessionText';
 import { useEraseHistory } from '../storage/useEraseHistory';
@@ -10,7 +10,7 @@ import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 
 export default function HistoryCard() {
-  const batches = useScanBatches();
+  const shareCsv = useShareCsv();
   const { data: size } = useHistorySize();
   const { rescueIfDamaged } = useRescue();
   const erase = useEraseHistory(size);
@@ -22,7 +22,7 @@ export default function HistoryCard() {
           label={t('settings.exportAll')}
           hint={size && t('history.size', historySize(size))}
           icon="share-outline"
-          onPress={() => batches.shareCsv({})}
+          onPress={() => shareCsv({})}
         />
         <ListRow
           label={t('storage.rescue')}

@@ -13,7 +13,6 @@ export default {
         'The device could not read or write its storage. Try again, and restart it if this goes on.',
       unknown: 'Something unexpected went wrong. Try again, and restart the app if this goes on.',
     },
-    textTooLong: 'This session is too long to share as text. Share it as CSV.',
     load: 'This could not be loaded',
     save: 'Not saved',
     share: 'Could not share',

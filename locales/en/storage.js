@@ -40,9 +40,9 @@ export default {
     eraseUnknownSize: 'every scan and session',
     eraseMessage: 'This deletes {size}, all photos and all lists. Created codes and settings stay.',
     eraseAgainTitle: 'Delete for good?',
-    eraseAgainMessage: 'Unless you have backed it up or exported it, it cannot come back.',
+    eraseAgainMessage: 'Only a file from “Back up everything” can bring it back.',
     eraseFinal: 'Delete everything',
-    erased: 'History deleted. Created codes and settings were kept.',
+    erased: 'History deleted',
     nothingToErase: 'There is no history to delete.',
     eraseUnfinished:
       'History is deleted, but traces of it are still on this device. The app will try again when it next starts.',

@@ -4,7 +4,11 @@ import fs from 'node:fs';
 
 import * as fc from 'fast-check';
 
+import { shapesOf } from '../../database/fileTables';
+import { VERSION_1 } from '../../database/schema1';
 import { storable } from '../../utils/text';
+import { CREATED_CODE } from '../support/bulkHistory';
+import { openTestConnection } from '../support/connection';
 import {
   databasePath,
   faultsOf,
@@ -17,15 +21,6 @@ import { disk } from '../support/expoFileSystem';
 import { eraseAnyhow } from '../support/rescueTrials';
 
 const TABLES = ['scans', 'sessions', 'lists', 'entries', 'totals', 'deletedScans', 'createdCodes'];
-const CODE = {
-  type: 'text',
-  fields: { text: 'x' },
-  payload: 'x',
-  label: null,
-  fgColor: '#000000',
-  bgColor: '#FFFFFF',
-  ecLevel: 'M',
-};
 
 const contents = ({ sql }) => TABLES.map((table) => sql(`SELECT * FROM ${table} ORDER BY 1, 2`));
 const rescue = (work) => withCore({ job: 'rescuing' }, work);
@@ -55,7 +50,7 @@ async function fill(core) {
   await core.history.removeScans({ seqs: scans.slice(150).map(({ seq }) => seq) });
   await core.store.sessions.rename(core.sql('SELECT id FROM sessions')[0].id, 'Door 1', 2);
   await core.store.sessions.end(Date.now());
-  await core.codes.save(CODE, 'AAAA');
+  await core.codes.save(CREATED_CODE, 'AAAA');
   return contents(core);
 }
 
@@ -187,4 +182,25 @@ test('Delete all history on a damaged file keeps created codes, even after a res
   await losePage(1);
   expect([await eraseAnyhow(), await withCore({}, contents)]).toEqual([true, emptied]);
   expect(disk.files('documents/codes')).toHaveLength(1);
+});
+
+test('no row of one table could pass for a row of another', async () => {
+  const old = await openTestConnection();
+  await old.execAsync(VERSION_1);
+  const shapes = [
+    ...(await shapesOf({ all: (query) => old.native.sqlite.all(query) })),
+    ...(await withCore({}, ({ sql }) => shapesOf({ all: sql }))),
+  ];
+  await old.closeAsync();
+  const storedTypes = ({ type, required, isRowid }) =>
+    isRowid ? ['null'] : [type, ...(required ? [] : ['null'])];
+  const alike = (a, b) =>
+    a.table < b.table &&
+    a.hasRowid === b.hasRowid &&
+    a.columns.length === b.columns.length &&
+    a.columns.every((column, at) =>
+      storedTypes(column).some((type) => storedTypes(b.columns[at]).includes(type)),
+    );
+  expect(shapes.length).toBeGreaterThan(TABLES.length);
+  expect(shapes.filter((a) => shapes.some((b) => alike(a, b)))).toEqual([]);
 });
