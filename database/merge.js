@@ -96,17 +96,15 @@ export function createMergeStore({ enqueue, notify, chores }) {
     /** Each is `{ id, path }`. Resolves to the paths of those whose scan has gone meanwhile. */
     attachPhotos: (photos) =>
       step(async (db) => {
-        const attached = await db.all(
-          `UPDATE scans SET thumbnailPath = value FROM json_each($paths)
-          WHERE scans.id = key RETURNING thumbnailPath`,
-          { paths: JSON.stringify(Object.fromEntries(photos.map(({ id, path }) => [id, path]))) },
-        );
-        const paths = new Set(attached.map((row) => row.thumbnailPath));
+        const leftOver = [];
+        for (const photo of photos) {
+          const sql = 'UPDATE scans SET thumbnailPath = $path WHERE id = $id';
+          if ((await db.run(sql, photo)).changes === 0) leftOver.push(photo.path);
+        }
         // The photo of a scan that is brought back may still be waiting for removal.
-        await db.run(`DELETE FROM discardedFiles WHERE path ${IN_IDS}`, {
-          ids: JSON.stringify([...paths]),
-        });
-        return photos.map((photo) => photo.path).filter((path) => !paths.has(path));
+        const ids = JSON.stringify(photos.map((photo) => photo.path));
+        await db.run(`DELETE FROM discardedFiles WHERE path ${IN_IDS}`, { ids });
+        return leftOver;
       }),
 
     /** Counts sessions under their new lists, and tells the screens. It never fails. */

@@ -20,6 +20,7 @@ const CHUNK = 32 * 1024;
 // Deflate expands up to 1,032 times, so this bounds the work and the memory of one step.
 const PACKED_CHUNK = 4 * 1024;
 const ENCRYPTED_FLAG = 1;
+const LATE_SIZES_FLAG = 8;
 
 /** `reason` is notZip, cutShort, damaged, encrypted or unsupported. */
 export class ZipError extends Error {
@@ -68,6 +69,16 @@ function widen(entry, extras) {
   }
 }
 
+function agrees(local, entry) {
+  const isSame = (field) => local[field] === entry[field];
+  // A writer of streams gives these only after the content, and one of ZIP64 in an extra.
+  const isLeftOut = (field) => local.flags & LATE_SIZES_FLAG || local[field] === MAX_32;
+  return (
+    ['flags', 'method'].every(isSame) &&
+    ['crc', 'size', 'packedSize'].every((field) => isSame(field) || isLeftOut(field))
+  );
+}
+
 // Byte for byte, whatever the encoding. Some Windows tools write backslashes.
 const nameOf = (bytes) => strFromU8(bytes, true).replaceAll('\\', '/');
 
@@ -107,7 +118,7 @@ export async function openZip(file) {
     const local = sound(LOCAL_HEADER.read(await readData(entry.offset, LOCAL_HEADER.size)));
     const nameStart = entry.offset + LOCAL_HEADER.size;
     sound(nameOf(await readData(nameStart, local.nameLength)) === entry.name);
-    sound(local.method === entry.method && local.flags === entry.flags);
+    sound(agrees(local, entry));
     if (entry.flags & ENCRYPTED_FLAG) throw new ZipError('encrypted');
     if (!Object.values(METHODS).includes(entry.method)) throw new ZipError('unsupported');
     return nameStart + local.nameLength + local.extraLength;

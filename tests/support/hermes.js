@@ -1,4 +1,5 @@
 // Loads app code, bundled as for a phone, into a realm that has only what Hermes and Expo give it.
+import fs from 'node:fs';
 import vm from 'node:vm';
 
 import { buildSync } from 'esbuild';
@@ -28,6 +29,8 @@ function evaluate(entry, realm) {
     mainFields: ['react-native', 'browser', 'main'],
     // Metro leaves it out by chardet's `browser` field. Here, asking for it throws.
     external: ['fs'],
+    // Metro takes this by qrcode's `browser` field.
+    alias: { qrcode: 'qrcode/lib/browser.js' },
     logLevel: 'error',
   });
   const module = { exports: {} };
@@ -43,13 +46,14 @@ export function loadAsOnHermes(entry) {
     queueMicrotask,
     performance,
     AbortController,
-    ReadableStream,
     TextEncoder,
     // Shared with the caller, so that bytes pass `instanceof` on both sides.
     ArrayBuffer,
     Uint8Array,
   });
   vm.runInContext(REMOVE_MISSING, realm);
+  // Metro puts Expo's streams in front of the bundle.
+  vm.runInContext(fs.readFileSync('node_modules/expo/virtual/streams.js', 'utf8'), realm);
   // Expo's own, which reads UTF-8 only.
   realm.TextDecoder = evaluate('./node_modules/expo/src/winter/TextDecoder.ts', realm).TextDecoder;
   return evaluate(`./${entry}`, realm);
