@@ -44,9 +44,9 @@ export function mixedCodes(seed) {
 }
 
 /** Writes `count` scans, 4 s apart, in one commit. `sessionSize(n)` is the size of the nth session. */
-export async function seedDatabase(path, count, { seed = 1, sessionSize = () => 250 } = {}) {
+export async function seedDatabase(path, count, options = {}) {
+  const { seed = 1, nextCode = mixedCodes(seed), sessionSize = () => 250 } = options;
   const connection = await openTestConnection(path);
-  const nextCode = mixedCodes(seed);
   let scannedAt = Date.now() - (count + 3600) * GAP;
 
   function nextScan(sessionId) {
