@@ -28,15 +28,26 @@ export const draftOf = ({ type, fields, label, fgColor, bgColor, ecLevel }) => (
   ecLevel,
 });
 
+/** Every field's value. One not yet typed, or missing from an imported code, has its default. */
+export const valuesOf = ({ type, fields }) =>
+  Object.fromEntries(
+    CODE_TYPES[type].fields.map(({ name, choices }) => [
+      name,
+      choices
+        ? (choices.find((choice) => choice === fields[name]) ?? choices[0])
+        : (fields[name] ?? ''),
+    ]),
+  );
+
 /** The fields that a draft or a saved code shows, each with its `value`. */
-export function fieldsOf({ type, fields }) {
-  const all = CODE_TYPES[type].fields.map((field) => ({
-    ...field,
-    value: fields[field.name] ?? field.choices?.[0] ?? '',
-  }));
-  const values = Object.fromEntries(all.map(({ name, value }) => [name, value]));
-  return all.filter((field) => field.when?.(values) ?? true);
+export function fieldsOf(draft) {
+  const values = valuesOf(draft);
+  return CODE_TYPES[draft.type].fields
+    .filter((field) => field.when?.(values) ?? true)
+    .map((field) => ({ ...field, value: values[field.name] }));
 }
+
+export const titleOf = (code) => code.label ?? CODE_TYPES[code.type].title(valuesOf(code));
 
 const messages = (group, keys) =>
   Object.fromEntries(

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import FormField from './FormField';
 import { CODE_TYPES } from '../../creating/codeTypes';
-import { fieldsOf } from '../../creating/draft';
+import { fieldsOf, valuesOf } from '../../creating/draft';
 import { t } from '../../locales';
 import RadioGroup from '../ui/RadioGroup';
 
@@ -13,7 +13,7 @@ function ChoiceField({ form, name, choices }) {
     <RadioGroup
       label={t(`create.fields.${name}`)}
       options={choices}
-      value={useStore(form.state, ({ draft }) => draft.fields[name] ?? choices[0])}
+      value={useStore(form.state, ({ draft }) => valuesOf(draft)[name])}
       labelOf={(choice) => t(`create.${name}.${choice}`)}
       onChange={(choice) => form.changeField(name, choice)}
     />

@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 
-import { CODE_TYPES } from '../../creating/codeTypes';
+import { titleOf } from '../../creating/draft';
 import { t } from '../../locales';
 import { dayOf } from '../../utils/times';
 import AppText from '../ui/AppText';
@@ -11,10 +11,9 @@ import Row from '../ui/Row';
 import RowCard from '../ui/RowCard';
 
 function CodeRow({ code }) {
-  const title = code.label ?? CODE_TYPES[code.type].title(code.fields);
   return (
     <RowCard
-      title={title}
+      title={titleOf(code)}
       imagePath={code.imagePath}
       icon="qr-code-outline"
       onPress={() => router.navigate(`/code/${code.id}`)}

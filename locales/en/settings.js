@@ -27,7 +27,7 @@ export default {
     privacy:
       'No network is used. There are no ads, no accounts and no tracking. Your data leaves this device only when you share, copy or save it.',
     backup:
-      'Nothing is in a cloud backup or moves to a new phone by itself, so a backup that you make here is the only copy.',
+      'Nothing is in a cloud backup or moves to a new phone by itself, so the file from Back up everything is your only copy.',
     androidReader:
       'Codes are read on the device by Google’s ML Kit. This app has no internet permission.',
     version: '{name} {version}',

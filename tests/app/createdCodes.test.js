@@ -157,3 +157,15 @@ test('a code and its image outlast a restart and the sweep', async () => {
   await wait(60 * 1000);
   expect([stored(), before.files.length, shows('Gate 4')]).toEqual([before, 1, true]);
 });
+
+test.each([
+  ['text', '{}'],
+  ['wifi', '{"security":"WPA3"}'],
+])('an imported %s code with the fields %s still opens', async (kind, fields) => {
+  await launch({ url: '/create' });
+  await save('Gate 4');
+  phone.database.sqlite.run('UPDATE createdCodes SET type = ?, fields = ?', [kind, fields]);
+  await relaunch({ url: '/create' });
+  await press(new RegExp(new Date().getFullYear()));
+  expect(shows('Save to photos')).toBe(true);
+});

@@ -93,5 +93,5 @@ test('the theme changes at once, and is there from the next launch', async () =>
 test('the about text says that the user’s own backup is the only copy', async () => {
   await launch({ url: '/settings' });
   expect(shows(/^No network is used/)).toBe(true);
-  expect(shows(/Nothing is in a cloud backup.*the only copy/)).toBe(true);
+  expect(shows(/Nothing is in a cloud backup.*your only copy/)).toBe(true);
 });
