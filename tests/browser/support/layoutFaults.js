@@ -62,22 +62,43 @@ export function findLayoutFaults() {
   );
   const parts = [...new Set([...controls, ...texts])];
 
-  // What scrolls passes under what does not, and a notice lies over everything for a moment.
+  /** The part of an element that its scrolling views show. */
+  function boxInView(element) {
+    const box = element.getBoundingClientRect().toJSON();
+    for (const axis of Object.values(AXES)) {
+      for (const scroller of ancestorsOf(element).filter((view) => scrolls(view, axis))) {
+        const frame = scroller.getBoundingClientRect();
+        box[axis.start] = Math.max(box[axis.start], frame[axis.start]);
+        box[axis.end] = Math.min(box[axis.end], frame[axis.end]);
+      }
+    }
+    return box;
+  }
+
+  // A notice lies over everything for a moment.
   const placed = parts
     .filter((element) => !element.closest('[role=status]'))
     .map((element) => ({
       element,
       box: element.getBoundingClientRect(),
+      inView: boxInView(element),
       scroller: ancestorsOf(element).find((ancestor) => scrolls(ancestor, AXES.y)),
     }));
-  const overlap = (first, second) =>
-    first.scroller === second.scroller &&
-    !first.element.contains(second.element) &&
-    Object.entries(AXES).every(
-      ([name, { start, end }]) =>
-        Math.min(first.box[end], second.box[end]) - Math.max(first.box[start], second.box[start]) >
-        SLACK[name],
+
+  // Parts that scroll together are compared wherever they are, and others where they show.
+  function overlap(first, second) {
+    const [a, b] = [first, second].map((part) =>
+      first.scroller === second.scroller ? part.box : part.inView,
     );
+    return (
+      !first.element.contains(second.element) &&
+      !second.element.contains(first.element) &&
+      Object.entries(AXES).every(
+        ([name, { start, end }]) =>
+          Math.min(a[end], b[end]) - Math.max(a[start], b[start]) > SLACK[name],
+      )
+    );
+  }
 
   return [
     ...controls.flatMap((control) => {
