@@ -1,7 +1,7 @@
 // The Scan tab. The camera is mounted only while this screen is showing.
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import AccessRequest from '../components/scan/AccessRequest';
@@ -9,6 +9,7 @@ import CameraStage from '../components/scan/CameraStage';
 import Controls from '../components/scan/Controls';
 import FramingGuide from '../components/scan/FramingGuide';
 import { useCameraAccess } from '../components/scan/useCameraAccess';
+import { useIsShortScreen } from '../components/scan/useIsShortScreen';
 import { useZoom } from '../components/scan/useZoom';
 import { GlassButton } from '../components/ui/Glass';
 import LightStatusBar from '../components/ui/LightStatusBar';
@@ -19,15 +20,12 @@ import { useCore, useScannerState } from '../contexts/CoreContext';
 import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { t } from '../locales';
 
-// On a shorter screen the camera ends above the bottom row, which lifts the guide clear of the toast.
-const ROOMY_HEIGHT = 780;
-
 export default function Scan() {
   const { scanner } = useCore();
   const showing = useIsScreenActive();
   const { access, ask } = useCameraAccess(showing);
   const { zoom, zoomed, toggle, pinch } = useZoom();
-  const short = useWindowDimensions().height < ROOMY_HEIGHT;
+  const short = useIsShortScreen();
   const [torch, setTorch] = useState(false);
   const [mounting, setMounting] = useState(0);
   const [samples, setSamples] = useState(null);

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import ScanActions from '../components/detail/ScanActions';
 import ScanFacts from '../components/detail/ScanFacts';
+import TextActions from '../components/detail/TextActions';
 import { useScanDetail } from '../components/detail/useScan';
 import AppText from '../components/ui/AppText';
 import Badge from '../components/ui/Badge';
@@ -54,7 +55,7 @@ function Detail({ scan, session, others, earlierDeleted }) {
             {t(key)}
           </AppText>
         ))}
-        <ScanActions scan={scan} />
+        <TextActions text={scan.text} />
       </Card>
       <ScanFacts scan={scan} session={session} others={others} />
     </PageScroll>
@@ -85,6 +86,7 @@ export default function ScanDetail() {
       <QueryState query={query} missing={t('missing.scan')}>
         {(detail) => <Detail {...detail} />}
       </QueryState>
+      {query.data && <ScanActions scan={query.data.scan} />}
     </Page>
   );
 }

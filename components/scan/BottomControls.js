@@ -12,6 +12,7 @@ import { GlassButton } from '../ui/Glass';
 import Row from '../ui/Row';
 
 const ROOMY_WIDTH = 380;
+const LONGEST_BESIDE_ICON = 4;
 
 export default function BottomControls() {
   const { scanner } = useCore();
@@ -35,7 +36,7 @@ export default function BottomControls() {
         }
       />
       <GlassButton
-        icon="options"
+        icon={narrow && window.length > LONGEST_BESIDE_ICON ? undefined : 'options'}
         text={window}
         label={t('options.title')}
         accessibilityHint={t('window.inForce', { window })}

@@ -1,25 +1,34 @@
-// What shows in the camera's place, between the Scan screen's controls.
-import { ScrollView, StyleSheet } from 'react-native';
+// What shows in the camera's place. It scrolls in the room between the Scan screen's controls.
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsShortScreen } from './useIsShortScreen';
+import { SPACE } from '../../constants/metrics';
 import { PALETTES } from '../../constants/palette';
 import { AlwaysDark } from '../../contexts/PaletteContext';
 import EmptyState from '../ui/EmptyState';
 
-const CONTROLS_HEIGHT = 104;
+const ROOM_FOR = { topControls: 108, toast: 144, toastAndControls: 220 };
 
-export default function CameraMessage(props) {
-  const paddingTop = useSafeAreaInsets().top + CONTROLS_HEIGHT;
+export default function CameraMessage({ icon, ...props }) {
+  const short = useIsShortScreen();
+  const room = {
+    paddingTop: useSafeAreaInsets().top + ROOM_FOR.topControls,
+    paddingBottom: short ? ROOM_FOR.toast : ROOM_FOR.toastAndControls,
+  };
   return (
     <AlwaysDark>
-      <ScrollView style={styles.cover} contentContainerStyle={[styles.content, { paddingTop }]}>
-        <EmptyState {...props} />
-      </ScrollView>
+      <View style={[styles.cover, room]}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <EmptyState {...props} icon={short ? null : icon} style={styles.message} />
+        </ScrollView>
+      </View>
     </AlwaysDark>
   );
 }
 
 const styles = StyleSheet.create({
   cover: { position: 'absolute', inset: 0, backgroundColor: PALETTES.dark.black },
-  content: { flexGrow: 1, paddingBottom: CONTROLS_HEIGHT },
+  content: { flexGrow: 1 },
+  message: { paddingVertical: SPACE.sm },
 });

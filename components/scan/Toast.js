@@ -76,5 +76,5 @@ export default function Toast({ scan, fresh }) {
 const styles = StyleSheet.create({
   toast: { borderRadius: RADIUS.card, borderWidth: 2, boxShadow: SHADOW.toast, overflow: 'hidden' },
   buttons: { flexDirection: 'row', marginHorizontal: SPACE.xs, borderTopWidth: 1 },
-  button: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  button: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -18,7 +18,13 @@ export default function DetailRow({ label, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.md, paddingVertical: 10 },
-  label: { width: '30%', flexShrink: 0 },
-  value: { flex: 1, minWidth: 0 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.md,
+    paddingVertical: 10,
+  },
+  label: { minWidth: '30%' },
+  value: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', minWidth: 0 },
 });

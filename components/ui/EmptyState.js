@@ -5,10 +5,10 @@ import AppText from './AppText';
 import Icon from './Icon';
 import { SPACE } from '../../constants/metrics';
 
-export default function EmptyState({ icon, title, hint, children }) {
+export default function EmptyState({ icon, title, hint, style, children }) {
   return (
-    <View style={styles.placeholder}>
-      <Icon name={icon} size={56} tone="muted" />
+    <View style={[styles.placeholder, style]}>
+      {icon && <Icon name={icon} size={56} tone="muted" />}
       <AppText variant="heading" centred>
         {title}
       </AppText>

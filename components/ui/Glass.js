@@ -34,7 +34,7 @@ export function GlassButton({ icon, text, label = text, tone = 'onGlass', style,
             numberOfLines={2}
             tone={tone}
             centred
-            maxFontSizeMultiplier={TEXT_SCALE.overCamera}
+            maxFontSizeMultiplier={TEXT_SCALE.button}
             style={styles.text}
           >
             {text}

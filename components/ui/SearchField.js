@@ -18,7 +18,7 @@ import { t } from '../../locales';
 export default function SearchField({ label, query, onSearch }) {
   const palette = usePalette();
   const [typed, setTyped] = useState(query);
-  const { refusal, onChangeText } = usePasteLimit(MAX_LENGTH.paste, setTyped);
+  const { refusal, props } = usePasteLimit(MAX_LENGTH.paste, setTyped);
 
   useEffect(() => {
     if (typed.trim() === query) return undefined;
@@ -35,7 +35,7 @@ export default function SearchField({ label, query, onSearch }) {
           placeholder={label}
           placeholderTextColor={palette.muted}
           value={typed}
-          onChangeText={onChangeText}
+          {...props}
           returnKeyType="search"
           maxFontSizeMultiplier={TEXT_SCALE.page}
           style={[styles.input, { color: palette.text }]}
@@ -47,7 +47,7 @@ export default function SearchField({ label, query, onSearch }) {
             icon="close-circle"
             tone="muted"
             size={20}
-            onPress={() => onChangeText('')}
+            onPress={() => props.onChangeText('')}
           />
         )}
       </Row>

@@ -66,7 +66,7 @@ export default function TextField({
           aria-label={label}
           aria-invalid={invalid}
           accessibilityHint={problem || hint}
-          onChangeText={paste.onChangeText}
+          {...paste.props}
           maxFontSizeMultiplier={TEXT_SCALE.page}
           style={[
             styles.input,

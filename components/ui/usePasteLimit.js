@@ -4,15 +4,19 @@ import { useState } from 'react';
 import { MAX_LENGTH } from '../../constants/limits';
 import { t } from '../../locales';
 
-/** Returns the input's `onChangeText`, and the `refusal` to show. `limit` is the field's own. */
+/** Returns the input's `props`, and the `refusal` to show. `limit` is the field's own. */
 export function usePasteLimit(limit, onChangeText) {
-  const [refused, setRefused] = useState(null);
+  const [refused, setRefused] = useState(false);
   return {
-    refusal: refused && t('common.pasteRefused', { limit, length: refused }),
-    onChangeText(text) {
-      const tooLong = text.length > MAX_LENGTH.paste;
-      setRefused(tooLong ? text.length : null);
-      if (!tooLong) onChangeText(text);
+    refusal: refused && t('common.pasteRefused', { limit }),
+    props: {
+      // The system cuts the paste first: laying out a megabyte takes seconds.
+      maxLength: MAX_LENGTH.paste + 1,
+      onChangeText(text) {
+        const tooLong = text.length > MAX_LENGTH.paste;
+        setRefused(tooLong);
+        if (!tooLong) onChangeText(text);
+      },
     },
   };
 }

@@ -18,7 +18,7 @@ export default {
     crashed: 'This screen could not be shown',
     crashedHint: 'Your scans are safe, and scanning still works.',
     backToScan: 'Back to Scan',
-    pasteRefused: 'That paste has {length} characters, and was left out. The limit is {limit}.',
+    pasteRefused: 'That paste is too long, and was left out. The limit is {limit} characters.',
     items: { one: '1 item', other: '{count} items' },
     scansAndItems: '{scans} ({items})',
     percent: '{done}%',

@@ -137,7 +137,7 @@ test('a huge paste is refused at once, with the limit', async () => {
   await launch();
   await press('Type a code');
   await type('Code', 'x'.repeat(2 ** 20));
-  expect(shows(/1,048,576 characters.*limit is 4,096/)).toBe(true);
+  expect(shows(/too long.*limit is 4,096/)).toBe(true);
   expect(screen.getByDisplayValue('')).toBeTruthy();
 });
 
