@@ -93,6 +93,11 @@ async function tourHistory(app, visit) {
 async function tourCreate(app, visit) {
   await app.goTo('Create');
   await visit('create-empty');
+  await app.field('Text').fill('é'.repeat(1200));
+  await app.radio('Foreground: yellow').click();
+  await app.text('Too much content for one code').waitFor();
+  await visit('create-refused');
+  await app.radio('Foreground: black').click();
   await app.radio('Wi-Fi').click();
   await app.field('Network name').fill('Yard');
   await app.button('Save').click();
