@@ -11,7 +11,7 @@ import { createListTotalsStore } from './listTotals';
 import { createMergeStore } from './merge';
 import { prepareDatabase } from './migrations';
 import { createQueue } from './queue';
-import { createRoom } from './room';
+import { createRoom, namingFullDisk } from './room';
 import { createScanStore } from './scans';
 import { createSessionStore } from './sessions';
 import { bestEffort } from '../utils/bestEffort';
@@ -30,7 +30,7 @@ const closeAfterQueue = (enqueue, connection) =>
 
 /** `onProgress({ done, total })` follows a migration, and work that a kill left unfinished. */
 export async function openStore(connection, { newId, devices, onProgress }) {
-  const enqueue = createQueue(connection);
+  const enqueue = namingFullDisk(createQueue(connection), devices);
   const { evenWhenFull, refill } = createRoom(enqueue, devices);
   // Opening may write too, and must work for the user to reach Delete.
   await evenWhenFull(() => enqueue((db) => prepareDatabase(db, onProgress)))();

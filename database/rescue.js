@@ -20,7 +20,7 @@ async function insertSound(rows, insert) {
   try {
     await insert(rows);
   } catch (error) {
-    if (!/constraint failed/i.test(error.message)) throw error;
+    if (!/constraint failed|datatype mismatch/i.test(error.message)) throw error;
     if (rows.length > 1) for (const row of rows) await insertSound([row], insert);
   }
 }

@@ -13,6 +13,17 @@ const LOG_PAGES = { usual: 1000, least: 1 };
 // A full disk can also show as an I/O error.
 const mayBeFull = (error) => ['full', 'device'].includes(storageCauseOf(error));
 
+/** Wraps `enqueue`, so that an I/O error on a full disk is given as what it is. */
+export const namingFullDisk =
+  (enqueue, { databaseFile }) =>
+  (job) =>
+    enqueue(job).catch(async (error) => {
+      const isFull =
+        storageCauseOf(error) === 'device' &&
+        (await bestEffort('reserve', databaseFile.cannotGrow));
+      throw isFull ? new Error('The disk is full') : error;
+    });
+
 export function createRoom(enqueue, { databaseFile, files }) {
   let refilling = Promise.resolve();
   let deletionsInReserve = 0;

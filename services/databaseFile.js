@@ -2,7 +2,7 @@
 // All are inside expo-sqlite's folder, which is kept out of iCloud backup.
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import { readPart, removeIfThere, withHandle } from './files';
+import { files, readPart, removeIfThere, withHandle } from './files';
 import { DATABASE_NAME } from '../utils/filePaths';
 
 // A set-aside database has a folder of its own, so that it is renamed together with its log.
@@ -49,6 +49,8 @@ export const databaseFile = {
   renameSetAside: (name, to) => folderOf(name).move(folderOf(to)),
 
   removeSetAside: async (name) => removeIfThere(folderOf(name)),
+
+  cannotGrow: async () => files.isNearlyFull(),
 
   reservedBytes: async () => (reserve().exists ? reserve().size : 0),
 

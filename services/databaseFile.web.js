@@ -4,6 +4,7 @@ import { deleteDatabaseAsync } from 'expo-sqlite';
 
 import { readPart } from './files';
 import { DATABASE_NAME } from '../utils/filePaths';
+import { MEGABYTE } from '../utils/fileSizes';
 
 // Each file of the pool has a random name, and a header that starts with the real one.
 const POOL = 'expo-sqlite';
@@ -66,6 +67,17 @@ export const databaseFile = {
   listSetAside,
   renameSetAside: async (name, to) => (await handleOf(SET_ASIDE, name)).move(to),
   removeSetAside: async (name) => (await folderOf(SET_ASIDE)).removeEntry(name),
+
+  // A browser does not give its true free space, and grants room for a file by doubling it.
+  async cannotGrow() {
+    try {
+      const stream = await (await handleOf(RESERVE, 'probe')).createWritable();
+      await stream.truncate((await fileInUse()).size + MEGABYTE).finally(() => stream.abort());
+      return false;
+    } catch (error) {
+      return error.name === 'QuotaExceededError';
+    }
+  },
 
   reservedBytes,
   reserveMore: async (bytes) => resizeReserve((await reservedBytes()) + bytes),

@@ -9,7 +9,7 @@ import { PromptProvider, usePrompts } from '../../contexts/PromptContext';
 import { retryStart, runtime } from '../../contexts/runtime';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { t } from '../../locales';
-import { explain } from '../../services/failures';
+import { causeOf, explain } from '../../services/failures';
 import { isDamage } from '../../utils/storageErrors';
 import Dialog from '../prompts/Dialog';
 import Button from '../ui/Button';
@@ -38,8 +38,8 @@ function Failure({ error, job }) {
               look={damaged ? 'plain' : 'filled'}
               onPress={retryStart}
             />
-            {/* Settings is out of reach, and there may be no room for a rescue. */}
-            {(damaged || job === 'rescuing') && (
+            {/* Settings is out of reach, and there may be no room for a rescue or a migration. */}
+            {(damaged || causeOf(error) === 'full' || job === 'rescuing') && (
               <Button label={t('storage.erase')} look="plain" tone="danger" onPress={erase} />
             )}
           </EmptyState>

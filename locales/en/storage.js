@@ -6,11 +6,11 @@ export default {
       rescuing: 'Rescuing history',
       erasing: 'Deleting history',
     },
-    jobHint: 'If the app is closed, it goes on from its next start.',
+    jobHint: 'If you close the app, this continues at its next start.',
     percent: '{percent}%',
 
     rescue: 'Rescue history',
-    rescueHint: 'Checks for damage, and keeps all that can be read',
+    rescueHint: 'Checks for damage and saves what it can',
     rescueFailed: 'Could not rescue history',
     sound: 'No damage found',
     soundMessage: 'All of your history can be read, so nothing was changed.',

@@ -1,4 +1,6 @@
 // What is started at launch, and lives as long as JavaScript does.
+import { bulkHistoryOfVersion1 } from '../support/bulkHistory';
+import { NativeStatement } from '../support/nativeSqlite';
 import {
   faults,
   hold,
@@ -53,4 +55,40 @@ test('deleted text is overwritten, and commits are durable', async () => {
     'wal',
     2,
   ]);
+});
+
+describe('a migration', () => {
+  /** `hook` is awaited before each read of the old scans. */
+  async function launchOnVersion1(hook) {
+    await bulkHistoryOfVersion1({ only: 1000 });
+    const { runAsync } = NativeStatement.prototype;
+    jest.spyOn(NativeStatement.prototype, 'runAsync').mockImplementation(async function run(
+      ...values
+    ) {
+      if (this.sql.includes('FROM oldScans')) await hook();
+      return runAsync.apply(this, values);
+    });
+    await launch();
+  }
+
+  afterEach(() => NativeStatement.prototype.runAsync.mockRestore());
+
+  test('shows its progress', async () => {
+    await launchOnVersion1(() => new Promise((resolve) => setTimeout(resolve, 2000)));
+    await wait(4500);
+    expect([shows('Preparing history'), shows('50%')]).toEqual([true, true]);
+    await wait(2500);
+    expect(shows(/^Continue last session \(1,?000\)/)).toBe(true);
+  });
+
+  test('with no room says so, and leaves Delete all history within reach', async () => {
+    await launchOnVersion1(jest.fn().mockRejectedValueOnce(new Error('database or disk is full')));
+    expect([
+      shows(/Nothing has been deleted. Device storage is full/),
+      shows('Rescue history'),
+    ]).toEqual([true, false]);
+    for (const name of ['Delete all history', 'Delete', 'Delete everything']) await press(name);
+    await wait(1000);
+    expect([shows('History deleted'), texts()]).toEqual([true, []]);
+  });
 });

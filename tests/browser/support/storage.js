@@ -4,11 +4,11 @@ import { readFile } from 'node:fs/promises';
 // expo-sqlite keeps each file in the browser's private folder, behind a header that names it.
 const HEADER_BYTES = 4096;
 
-/** Replaces the database with the file at `path`. The app must have been opened once. */
-export async function replaceDatabase(page, path) {
+/** Replaces the database with the file at a path, or with bytes. The app must have been opened once. */
+export async function replaceDatabase(page, source) {
   // Leaves the app, which lets go of its files, for a page of the same origin.
   await page.goto(new URL('/metadata.json', page.url()).href);
-  const base64 = (await readFile(path)).toString('base64');
+  const base64 = (Buffer.isBuffer(source) ? source : await readFile(source)).toString('base64');
   await page.evaluate(
     async ([content, position]) => {
       const folder = await (
@@ -27,14 +27,23 @@ export async function replaceDatabase(page, path) {
   );
 }
 
+/** Set-aside databases count too. */
 export const databaseFilesHold = (page, text) =>
   page.evaluate(async (wanted) => {
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-    for await (const handle of folder.values()) {
-      if ((await (await handle.getFile()).text()).includes(wanted)) return true;
+    for (const name of ['expo-sqlite', 'setAside']) {
+      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(name);
+      for await (const handle of folder.values())
+        if ((await (await handle.getFile()).text()).includes(wanted)) return true;
     }
     return false;
   }, text);
+
+/** The space held back for deleting. */
+export const reservedBytes = (page) =>
+  page.evaluate(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('reserve');
+    return (await (await folder.getFileHandle('reserve')).getFile()).size;
+  });
 
 /** The stored images, as `{ path: dataUri }`. */
 export const storedImages = (page) =>

@@ -2,6 +2,7 @@
 import { qr } from './driver';
 import { tapIntoSqlite } from './storage';
 import { tourCounting } from './tourCounting';
+import { tourDamage } from './tourDamage';
 
 const LONG_TEXT = `https://example.org/assets/${'pump-station-'.repeat(12)}7`;
 const RIGHT_TO_LEFT = 'مخزن ٥، الرف العلوي: صندوق قطع الغيار الكبيرة';
@@ -168,6 +169,7 @@ export async function tourApp(app, visit, prepare) {
     tourCreate,
     tourSettings,
     tourTroubles,
+    tourDamage,
   ]) {
     await part(app, visit, runSql);
   }
