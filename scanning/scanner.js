@@ -54,6 +54,10 @@ export async function startScanner({ store, settings, devices, history, clock, n
       list: scan.entry?.counted === 1 ? { ...list, found: list.found + 1 } : list,
     }));
     if (locating) followLocating(scan.id, locating);
+    // A toast that holds its place may be of the same code, whose total has just changed.
+    for (const { id, text } of toast.scans()) {
+      if (text === scan.text) toast.update(id, { total: scan.total, entry: scan.entry });
+    }
     toast.show(scan);
     devices.signal(scan.outcome, current);
     return scan;
