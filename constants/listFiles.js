@@ -5,6 +5,8 @@ export const LIST = {
   workbookCodes: 20000,
   // Repeats and rows with no code do not count as codes, but they too must end.
   rowsPerCode: 3,
+  // With blank ones: the most that a spreadsheet has.
+  lines: 1048576,
   unpackedBytes: 100 * 1024 * 1024,
   sharedTexts: 1000000,
   columns: 256,

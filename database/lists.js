@@ -33,7 +33,7 @@ export const LIST_STEPS = {
   },
 };
 
-export function createListStore({ enqueue, write, chores, settleExpiry }) {
+export function createListStore({ enqueue, write, chores, settleExpiry, evenWhenFull }) {
   async function change(work, onProgress) {
     await write('counts', async (db) => {
       await settleExpiry(db);
@@ -43,14 +43,15 @@ export function createListStore({ enqueue, write, chores, settleExpiry }) {
   }
 
   /** Its scans stay. It is hidden at once, and its entries go after its sessions have left it. */
-  const remove = (id, at, onProgress) =>
+  const remove = evenWhenFull((id, at, onProgress) =>
     change(async (db) => {
       const list = await db.first('SELECT size FROM lists WHERE id = $id', { id });
       await db.run(`${END_OPEN_SESSION} AND listId = $id`, { id, at });
       await db.run('UPDATE lists SET ready = 0, inUse = 0 WHERE id = $id', { id });
       await db.run('UPDATE sessions SET listId = NULL WHERE listId = $id', { id });
       await addChore(db, 'deleteList', id, list?.size ?? 0);
-    }, onProgress);
+    }, onProgress),
+  );
 
   return {
     ...createListImport({ enqueue, write }, remove),

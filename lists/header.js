@@ -1,6 +1,6 @@
 // Finds where a table starts among a sheet's first rows, and which row holds its headings.
 import { filledCount, isCodeLike, tidy } from './cells';
-import { meaningOf } from './headings';
+import { meaningOf, ownExportOf } from './headings';
 
 const ROWS_TO_SEARCH = 30;
 const CELLS_TO_READ = 40;
@@ -19,6 +19,7 @@ function describe({ cells }) {
 
 /** The row with the most known headings, as `{ index, known, namesOnlyCode }`, or null. */
 export function findHeadings(rows) {
+  if (ownExportOf(rows[0].cells.map(tidy))) return { index: 0, known: CELLS_TO_READ };
   let best = null;
   let widestData = 0;
   let dataRows = 0;

@@ -2,6 +2,7 @@
 import { cutTo } from './cells';
 import { MAX_LENGTH } from '../constants/limits';
 import { t } from '../locales';
+import { bestEffort } from '../utils/bestEffort';
 import { storable } from '../utils/text';
 
 const NUMBERED = / \(\d+\)$/;
@@ -31,7 +32,11 @@ export function createLists({ store, clock, newId }) {
       signal: work.signal,
       onProgress: (done) => work.onProgress?.({ done, total: size }),
     });
-    await putInUse(list.id, work);
+    // Past this point Cancel is too late, and a failure must not leave a list behind.
+    await putInUse(list.id).catch(async (error) => {
+      await bestEffort('afterFailure', () => store.lists.remove(list.id, clock.wall()));
+      throw error;
+    });
     return list.id;
   }
 

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/metrics';
 import { t } from '../../locales';
 import { dayOf } from '../../utils/times';
+import { totalsRoute } from '../totals/totalsRoute';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import Card from '../ui/Card';
@@ -20,7 +21,7 @@ export default function ListCard({ list, onMenu }) {
     <Card style={styles.card}>
       <Touchable
         aria-label={[name, progress, inUse && t('lists.inUse')].filter(Boolean).join(', ')}
-        onPress={() => router.push({ pathname: '/totals', params: { list: id } })}
+        onPress={() => router.push(totalsRoute({ listId: id }))}
         style={styles.summary}
       >
         <AppText variant="title" numberOfLines={2}>

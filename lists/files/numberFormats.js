@@ -18,6 +18,7 @@ function describe(format = 'General') {
 /** `{ isDate, mask }` for each cell style. */
 export async function readNumberFormats(zip, path, pace) {
   const known = { ...SSF.get_table() };
+  const described = {};
   const formats = [];
   let section;
   function open(name, attributes) {
@@ -26,8 +27,10 @@ export async function readNumberFormats(zip, path, pace) {
       const { numFmtId, formatCode = '' } = attributes();
       known[Number(numFmtId)] = unescapeXml(formatCode).replace(LOCALE, '');
     }
-    if (name === 'xf' && section === 'cellXfs')
-      formats.push(describe(known[Number(attributes().numFmtId)]));
+    if (name === 'xf' && section === 'cellXfs') {
+      const id = Number(attributes().numFmtId);
+      formats.push((described[id] ??= describe(known[id])));
+    }
   }
   await readXml(zip, path, { open }, { pace });
   return formats;

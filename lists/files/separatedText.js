@@ -78,6 +78,7 @@ export async function readSeparated(bytes, { encoding, separator }, onRow, { pac
     if (!isLast) rows.pop();
     for (const { data: cells, errors } of rows) {
       number += 1;
+      if (number > LIST.lines + 1) throw refusal('tooManyRows', { limit: LIST.lines });
       if (errors.length > 0) throw refusal('quotes', { row: String(number) });
       if (cells.length > LIST.columns) cells.length = LIST.columns;
       if (filledCount(cells) > 0 && onRow({ number, cells }) === false) return;

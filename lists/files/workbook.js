@@ -3,12 +3,14 @@ import { readNumberFormats } from './numberFormats';
 import { readSharedTexts, readWorksheet } from './worksheet';
 import { readElements, unescapeXml } from './xml';
 import { LIST } from '../../constants/listFiles';
-import { formatBytes } from '../../utils/fileSizes';
+import { formatBytes, MEGABYTE } from '../../utils/fileSizes';
 import { openZip, ZipError } from '../../utils/zipReader';
 import { refusal } from '../refusal';
 
 const MAX_PARTS = 5000;
 const MAX_SHEETS = 100;
+// Real workbooks unpack to 10 to 30 times their size.
+const MAX_GROWTH = 200;
 
 async function namingZipFaults(work) {
   try {
@@ -24,8 +26,8 @@ async function linksOf(zip, path, pace) {
   const folder = path.slice(0, path.lastIndexOf('/') + 1);
   const listing = `${folder}_rels/${path.slice(folder.length)}.rels`;
   if (!zip.parts.has(listing.toLowerCase())) return [];
-  const { Relationship } = await readElements(zip, listing, ['Relationship'], pace);
-  return Relationship.map(({ Id, Type = '', Target = '' }) => ({
+  const links = await readElements(zip, listing, 'Relationship', pace);
+  return links.map(({ Id, Type = '', Target = '' }) => ({
     id: Id,
     kind: Type.slice(Type.lastIndexOf('/') + 1),
     path: Target.startsWith('/') ? Target.slice(1) : folder + Target,
@@ -45,8 +47,9 @@ async function openParts(bytes, pace) {
     size += entry.size;
     await pace();
   }
-  if (size <= LIST.unpackedBytes) return { parts, chunks };
-  throw refusal('inflates', { size: formatBytes(size), limit: formatBytes(LIST.unpackedBytes) });
+  const limit = Math.min(LIST.unpackedBytes, Math.max(10 * MEGABYTE, MAX_GROWTH * bytes.length));
+  if (size <= limit) return { parts, chunks };
+  throw refusal('inflates', { size: formatBytes(size) });
 }
 
 async function readSheets(zip, pace) {
@@ -55,7 +58,7 @@ async function readSheets(zip, pace) {
   const links = (await linksOf(zip, main.path, pace)).filter(({ path }) => path.endsWith('.xml'));
   const pathOf = (kind) => links.find((link) => link.kind === kind)?.path;
 
-  const sheets = (await readElements(zip, main.path, ['sheet'], pace)).sheet
+  const sheets = (await readElements(zip, main.path, 'sheet', pace))
     .filter(({ state = 'visible' }) => state === 'visible')
     .slice(0, MAX_SHEETS)
     .flatMap((sheet) => {

@@ -22,6 +22,7 @@ function createGatherer() {
     mark,
     text(text) {
       if (isInText && !isInGuide) gathered += text;
+      if (gathered.length > LIST.rowLength) throw refusal('damaged');
     },
     take() {
       const text = gathered;
@@ -67,6 +68,7 @@ export function readWorksheet(zip, path, { texts, formats }, onRow, work) {
     } else if (name === 'row') {
       row = { number: Number(attributes().r) || row.number + 1, cells: [] };
       column = -1;
+      if (row.number > LIST.lines) throw refusal('damaged');
     } else mark(name, true);
   }
 

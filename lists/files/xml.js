@@ -5,7 +5,9 @@ import { createDecoder } from './decoding';
 import { LIST } from '../../constants/listFiles';
 import { refusal } from '../refusal';
 
-const STEP_BYTES = 16 * 1024;
+const STEP_BYTES = 8 * 1024;
+const MAX_DEPTH = 50;
+const MAX_ELEMENTS = 10000;
 // saxen decodes references with fromCharCode, which spoils those past U+FFFF.
 const LONG_REFERENCE = /&#(x[\da-f]{5}|\d{5,6});/gi;
 
@@ -31,12 +33,17 @@ export async function readXml(zip, path, { open, text, close, isDone }, { pace, 
   const decodeBytes = createDecoder('utf-8');
   let done = 0;
   let lastTagAt = 0;
+  let depth = 0;
 
   parser.on('openTag', (name, attributes) => {
+    if ((depth += 1) > MAX_DEPTH) throw refusal('damaged');
     lastTagAt = done;
     open(withoutPrefix(name), attributes);
   });
-  if (close) parser.on('closeTag', (name) => close(withoutPrefix(name)));
+  parser.on('closeTag', (name) => {
+    depth -= 1;
+    close?.(withoutPrefix(name));
+  });
   if (text) parser.on('text', (escaped) => text(unescapeXml(escaped))).on('cdata', text);
   parser.on('error', () => {
     throw refusal('damaged');
@@ -57,10 +64,12 @@ export async function readXml(zip, path, { open, text, close, isDone }, { pace, 
   parser.end();
 }
 
-/** The attributes of each element with one of `names`, by name. */
-export async function readElements(zip, path, names, pace) {
-  const found = Object.fromEntries(names.map((name) => [name, []]));
-  const open = (name, attributes) => names.includes(name) && found[name].push(attributes());
+/** The attributes of each element named `wanted`. */
+export async function readElements(zip, path, wanted, pace) {
+  const found = [];
+  function open(name, attributes) {
+    if (name === wanted && found.push(attributes()) > MAX_ELEMENTS) throw refusal('damaged');
+  }
   await readXml(zip, path, { open }, { pace });
   return found;
 }

@@ -10,7 +10,7 @@ export default {
       'Import a guest list or a stock list, from an .xlsx workbook, CSV or plain lines. Scans then show their names, and you see what is missing or not on the list.',
     inUse: 'In use',
     usedOnceBadge: 'Used once',
-    found: '{found} of {size} scanned',
+    found: '{found} of {size} found',
     actions: 'List actions: {name}',
     use: 'Use',
     useHint: 'Check scans against it, and go on from its count',
@@ -127,7 +127,7 @@ export default {
       notText: 'This is not a table or a text file. A list can be CSV, TSV, plain lines or .xlsx.',
       damaged: 'This workbook is damaged or incomplete. Save or download it again.',
       inflates:
-        'This workbook unpacks to {size}, and the limit is {limit}. Save the sheet with the codes as CSV, and import that.',
+        'This workbook unpacks to {size}, which is too much to read. Save the sheet with the codes as CSV, and import that.',
       tooMuchText:
         'This workbook holds too much text. Save the sheet with the codes as CSV, and import that.',
       quotes:

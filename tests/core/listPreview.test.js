@@ -70,7 +70,9 @@ describe('refusals name their cause', () => {
       () => withSheetSize(workbookOf(' '.repeat(2e7)), 900),
       'damaged',
     ],
-    ['a cell with no end', () => workbookOf(rowXml('x'.repeat(2e7))), 'damaged'],
+    ['a cell with no end', () => workbookOf(rowXml('x'.repeat(2e6))), 'damaged'],
+    ['elements nested without end', () => workbookOf('<a>'.repeat(1e6)), 'damaged'],
+    ['a tiny file with 30 MB inside', () => withSheetSize(small, 3e7), 'unpacks to 28.7 MB'],
   ])('%s', async (_, make, message) => {
     const error = await preview(make()).catch((thrown) => thrown);
     expect(error).toBeInstanceOf(UserError);
