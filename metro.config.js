@@ -15,6 +15,11 @@ const REPLACED = {
     type: 'sourceFile',
     filePath: path.join(require.resolve('hucre/xlsx'), '../xlsx/stream-writer.mjs'),
   },
+  // Metro's own choice works too, but it prints a warning at every build.
+  '@exodus/bytes/utf16.js': {
+    type: 'sourceFile',
+    filePath: path.join(require.resolve('@exodus/bytes/utf16.js'), '../utf16.native.js'),
+  },
 };
 
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -4,13 +4,15 @@ import { meaningOf, ownExportOf } from './headings';
 
 const ROWS_TO_SEARCH = 30;
 const CELLS_TO_READ = 40;
+const HEADING_WITH_DIGITS = /^(ean|upc|gtin|isbn)[-_]?(8|1\d)$/i;
 
 function describe({ cells }) {
   const texts = cells.slice(0, CELLS_TO_READ).map(tidy);
-  // EAN13 is a heading, and TICKET-0017 is not.
-  const meanings = texts.map((text) => (/^\S*(\d{3}|[-_]\d)/.test(text) ? null : meaningOf(text)));
+  const isValue = (text) => isCodeLike(text) && !HEADING_WITH_DIGITS.test(text);
+  const meanings = texts.map((text) => (isValue(text) ? null : meaningOf(text)));
   return {
     filled: filledCount(texts),
+    ranks: meanings.map((meaning) => meaning?.rank).join(),
     known: meanings.filter(Boolean).length,
     namesCode: meanings.some((meaning) => meaning?.role === 'code'),
     codes: texts.filter((text, at) => !meanings[at] && isCodeLike(text)).length,
@@ -23,15 +25,20 @@ export function findHeadings(rows) {
   let best = null;
   let widestData = 0;
   let dataRows = 0;
-  for (const [index, row] of rows.slice(0, ROWS_TO_SEARCH).entries()) {
-    const { filled, known, namesCode, codes } = describe(row);
+  const described = rows.slice(0, ROWS_TO_SEARCH).map(describe);
+  for (const [index, { filled, known, namesCode, codes, ranks }] of described.entries()) {
+    // SKU-RED would pass for a heading, but for SKU-BLUE on the next row.
+    const isOneOfMany = [index - 1, index + 1].some((at) => described[at]?.ranks === ranks);
     // Words such as Ticket and Guest are also values, and then stand beside or below a code.
     const isHeadings =
-      known > 0 && (codes === 0 ? known > 1 || filled > widestData : namesCode && known > 2);
+      known > 0 &&
+      !isOneOfMany &&
+      (codes === 0 ? known > 1 || filled > widestData : namesCode && known > 2);
     const score = known + filled / 100;
     const isBelowTitle = dataRows === 0 && namesCode && !best?.namesCode;
     if (isHeadings && (!best || score > best.score || (score === best.score && isBelowTitle))) {
-      const namesOnlyCode = namesCode && filled === 1 && !/\s\S+\s/.test(tidy(row.cells[0]));
+      const namesOnlyCode =
+        namesCode && filled === 1 && !/\s\S+\s/.test(tidy(rows[index].cells[0]));
       best = { index, known, score, filled, namesCode, namesOnlyCode };
       dataRows = 0;
     } else if (codes > 0) {

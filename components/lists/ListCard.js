@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { SPACE } from '../../constants/metrics';
+import { SPACE, TARGET } from '../../constants/metrics';
 import { t } from '../../locales';
 import { dayOf } from '../../utils/times';
 import { totalsRoute } from '../totals/totalsRoute';
@@ -24,7 +24,7 @@ export default function ListCard({ list, onMenu }) {
         onPress={() => router.push(totalsRoute({ listId: id }))}
         style={styles.summary}
       >
-        <AppText variant="title" numberOfLines={2}>
+        <AppText variant="title" numberOfLines={2} style={styles.name}>
           {name}
         </AppText>
         <Row wrap>
@@ -34,7 +34,7 @@ export default function ListCard({ list, onMenu }) {
             {dayOf(createdAt)}
           </AppText>
         </Row>
-        <ProgressBar done={found} total={size} tone={found === size ? 'success' : 'accent'} />
+        <ProgressBar done={found} total={size} tone="success" />
         <AppText variant="label">{progress}</AppText>
       </Touchable>
       <IconButton
@@ -48,7 +48,8 @@ export default function ListCard({ list, onMenu }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start', padding: 0, gap: 0 },
-  summary: { flex: 1, gap: SPACE.sm, padding: SPACE.lg, paddingRight: 0 },
-  menu: { margin: SPACE.xs },
+  card: { padding: 0 },
+  summary: { gap: SPACE.sm, padding: SPACE.lg },
+  name: { marginRight: TARGET },
+  menu: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
 });

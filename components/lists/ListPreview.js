@@ -18,8 +18,12 @@ import Page from '../ui/Page';
 import PageScroll from '../ui/PageScroll';
 import SwitchRow from '../ui/SwitchRow';
 
+// Such a row stands for a guest or an item, unlike a title, so its cause shows without scrolling.
+const LOST_CODES = ['rounded', 'date', 'shifted', 'tooLong'];
+
 function Summary({ preview: { name, entries, leftOut } }) {
   const leftOutCount = Object.values(leftOut).reduce((sum, rows) => sum + rows.length, 0);
+  const lostCause = LOST_CODES.find((cause) => leftOut[cause]);
   return (
     <View style={styles.summary}>
       <AppText tone="muted" numberOfLines={2}>
@@ -28,11 +32,18 @@ function Summary({ preview: { name, entries, leftOut } }) {
       <AppText variant="page">{t('lists.preview.codes', { count: entries.length })}</AppText>
       {leftOutCount > 0 && (
         <AppText variant="label" tone="warning">
-          {entries.length > 0
-            ? t('lists.preview.leftOutCount', { count: leftOutCount })
-            : t('lists.preview.noCodes')}
+          {t('lists.preview.leftOutCount', { count: leftOutCount })}
         </AppText>
       )}
+      {lostCause && (
+        <AppText variant="label" tone="danger">
+          {t('lists.preview.cause', {
+            cause: t(`lists.causes.${lostCause}.label`),
+            count: leftOut[lostCause].length,
+          })}
+        </AppText>
+      )}
+      {entries.length === 0 && <AppText>{t('lists.preview.noCodes')}</AppText>}
     </View>
   );
 }

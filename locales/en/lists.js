@@ -53,7 +53,7 @@ export default {
       usedOnce: 'Each code is used once',
       usedOnceHint: 'For tickets. A scan past the expected quantity, or past 1, is a Duplicate',
       leftOut: 'Left out',
-      kept: 'Kept, with a doubt',
+      kept: 'Kept, but worth a look',
       cause: '{cause} ({count})',
       rows: { one: 'Row {rows}', other: 'Rows {rows}' },
       moreRows: 'Show more rows',

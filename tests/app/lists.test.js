@@ -1,14 +1,28 @@
 // The Lists screen on a phone: the picker's copy, the preview and the menu.
 import { Platform } from 'react-native';
 
-import { disk, goTo, hold, launch, phone, press, qr, screen, shows, texts, type, wait } from './support/app';
+import {
+  disk,
+  goTo,
+  hold,
+  launch,
+  phone,
+  press,
+  qr,
+  screen,
+  shows,
+  texts,
+  type,
+  wait,
+} from './support/app';
 import { fillDisk } from '../support/connection';
 import { picker } from '../support/expoFileSystem';
 import { listFixture } from '../support/listFiles';
 
 const STOCK = 'SKU,EAN,Name,Qty\nS-1,2001234567893,Tea,4\nS-2,2011234557893,Mug,2';
 const stored = (table) => phone.database.sqlite.all(`SELECT * FROM ${table}`);
-const copies = () => [...disk.files('cache'), ...disk.files('tmp')].filter((name) => /Shelf/.test(name));
+const copies = () =>
+  [...disk.files('cache'), ...disk.files('tmp')].filter((name) => /Shelf/.test(name));
 
 async function pick(content) {
   picker.chooseFile('Shelf.csv', content, Platform.OS);

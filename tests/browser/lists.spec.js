@@ -9,7 +9,9 @@ AB3XK;Guest Müller;Day pass;23,00;No;k3j4h5g6f7d8;a@example.org
 AB3XK;Guest Two;Day pass;23,00;No;zz4qmwnebrvt;a@example.org
 Q9PLM;Guest Three;Weekend;40,00;No;1a2b3c4d5e6f;c@example.org`;
 
-test('a door: a name, a forgery, a second use after a restart, and the next day', async ({ app }) => {
+test('a door: a name, a forgery, a second use after a restart, and the next day', async ({
+  app,
+}) => {
   await app.open();
   await openLists(app);
   await chooseListFile(app, 'Friday.csv', Buffer.from(GUESTS, 'latin1'));
@@ -35,7 +37,11 @@ test('a door: a name, a forgery, a second use after a restart, and the next day'
   await expect(app.toast).not.toContainText('Duplicate');
 });
 
-test('check 11 with a list: a workbook is imported, counted and shared offline', async ({ app, page, context }) => {
+test('check 11 with a list: a workbook is imported, counted and shared offline', async ({
+  app,
+  page,
+  context,
+}) => {
   await app.open('/settings');
   await page.waitForLoadState('networkidle');
   await context.setOffline(true);
@@ -64,7 +70,11 @@ test('check 11 with a list: a workbook is imported, counted and shared offline',
   expect(entries.map(({ expected }) => expected)).toEqual([7, 0, 0]);
 });
 
-test('the sample list shows a name, a forgery and a missing item', async ({ app, page, context }) => {
+test('the sample list shows a name, a forgery and a missing item', async ({
+  app,
+  page,
+  context,
+}) => {
   await context.clearPermissions();
   await app.open();
   await page.evaluate(() => (window.testCamera.fault = 'NotFoundError'));

@@ -39,3 +39,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(90),
   };
 });
+
+// A phone has no Buffer. With one, this library takes Expo's UTF-8 decoder for Node's full one.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  try {
+    return jest.requireActual('@exodus/bytes/encoding-lite.js');
+  } finally {
+    globalThis.Buffer = Buffer;
+  }
+});
