@@ -3,7 +3,7 @@ import { writeXlsxStream } from 'hucre/xlsx';
 
 import { removeOutput, writeOutput } from './outputFile';
 import { countUpTo } from './pacing';
-import { cellOf, HEADER_STYLE, styleOf, widthOf } from './xlsxCells';
+import { cellOf, headerStyleOf, styleOf, widthOf } from './xlsxCells';
 import { writeZip } from './zipWriter';
 import { openZip } from '../utils/zipReader';
 
@@ -35,10 +35,12 @@ async function streamWorkbook(output, { sheet, columns, read }, onRows) {
   const layout = columns.map((column) => ({ width: widthOf(column, first ?? []) }));
 
   // The stream takes styles only from the columns, as each row is asked for.
+  const setStyles = (of) => columns.forEach((column, at) => (layout[at].style = of(column)));
+
   async function* rows() {
-    layout.forEach((column) => (column.style = HEADER_STYLE));
+    setStyles(headerStyleOf);
     yield columns.map(({ name }) => cellOf('text', name));
-    layout.forEach((column, index) => (column.style = styleOf(columns[index].type)));
+    setStyles(styleOf);
     for (let records = first, done = 0; records; records = await nextChunk()) {
       for (const record of records) {
         yield columns.map(({ type, of }) => cellOf(type, of(record)));

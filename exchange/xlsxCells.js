@@ -2,7 +2,7 @@
 
 const MAX_CELL_LENGTH = 32767;
 const MINUTE = 60 * 1000;
-const WIDTH = { time: 20, shortestCode: 22, longest: 60, padding: 3 };
+const WIDTH = { time: 21, shortestCode: 22, longest: 60, padding: 3 };
 
 // A reader takes `_x0041_` for A. hucre writes control characters so, and leaves these alone.
 const MISREAD = /_(?=x[\da-f]{1,4}[_\0-\x08\x0B-\x1F\uFFFE\uFFFF])|[\uFFFE\uFFFF]/gi;
@@ -27,12 +27,21 @@ const CELLS = { text: textCell, code: textCell, time: timeCell, flag: Boolean, n
 export const cellOf = (type, value) =>
   value === null || value === undefined ? null : CELLS[type](value);
 
-export const HEADER_STYLE = { font: { name: 'Calibri', size: 11, bold: true } };
+const STYLES = {
+  // The Text format keeps a code whole when someone edits its cell.
+  code: { numFmt: '@' },
+  time: { numFmt: 'yyyy-mm-dd hh:mm:ss', alignment: { horizontal: 'left' } },
+  number: { alignment: { horizontal: 'right', indent: 1 } },
+  // Without a format, LibreOffice shows some as 0 or 1.
+  flag: { numFmt: '"TRUE";"TRUE";"FALSE"', alignment: { horizontal: 'left' } },
+};
 
-// The Text format keeps a code whole when someone edits its cell.
-const STYLES = { code: { numFmt: '@' }, time: { numFmt: 'yyyy-mm-dd hh:mm:ss' } };
+export const styleOf = ({ type }) => STYLES[type];
 
-export const styleOf = (type) => STYLES[type];
+export const headerStyleOf = ({ type }) => ({
+  font: { name: 'Calibri', size: 11, bold: true },
+  alignment: STYLES[type]?.alignment,
+});
 
 /** In characters, to suit the first records. */
 export function widthOf({ name, type, of }, records) {

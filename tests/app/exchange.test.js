@@ -141,7 +141,7 @@ describe('Back up everything', () => {
     await press('Share');
     await wait(1000);
     expect(unzipped(phone.shared[0].content)).toHaveProperty(['data/settings.jsonl']);
-    expect(shows(/^Last made \d+ \w+ \d{4}/)).toBe(true);
+    expect(shows(/^Last made .* \d{4}, /)).toBe(true);
   });
 
   test('can be saved to a folder, and keeps no second copy', async () => {

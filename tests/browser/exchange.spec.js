@@ -21,6 +21,7 @@ async function nameSession(app, name) {
   await app.sessionMenu('Rename');
   await app.field('Session name').fill(name);
   await app.answer('Save');
+  await app.text(name).waitFor();
 }
 
 async function shareSession(app, choice) {
@@ -42,6 +43,8 @@ test('two counters’ archives are pooled into one Totals spreadsheet, offline',
   await other.goTo('Scan');
   await other.button('End session').click();
   await other.enter('Type a code', UPC.text);
+  await other.goTo('History');
+  await other.row(/Typed/).waitFor();
   await nameSession(other, 'Aisle 2');
   const second = await shareSession(other, 'With photos');
   await other.page.context().close();
@@ -69,7 +72,7 @@ test('a whole history moves to an empty app, with its photos', async ({
   baseURL,
 }) => {
   const old = await otherPhone(browser, baseURL);
-  const photosOf = ({ page }) => storedImages(page);
+  const photosOf = async ({ page }) => Object.keys(await storedImages(page));
   for (const [at, code] of [qr('Склад 5'), BIN].entries()) {
     await old.scan(code);
     await expect.poll(() => photosOf(old)).toHaveLength(at + 1);

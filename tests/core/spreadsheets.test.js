@@ -114,7 +114,7 @@ describe('the Totals spreadsheet', () => {
       await phone.session(null, ['C']),
     ];
     expect(await table(of(...sessions))).toEqual([
-      ['code', 'format', 'total', 'Aisle 1', 'Total (2)', '14 Mar 2026, 19:02:05', 'notes'],
+      ['code', 'format', 'total', 'Aisle 1', 'Total (2)', 'Sat 14 Mar 2026, 19:02:05', 'notes'],
       ['A', 'qr', 6, 6, 0, 0, 'dented; wet'],
       ['B', 'qr', 2, 1, 1, 0, null],
       ['C', 'qr', 1, 0, 0, 1, null],
