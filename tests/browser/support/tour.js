@@ -1,4 +1,5 @@
 // Walks through every screen and dialog, calling `visit(name)` at each.
+import { tourExchange } from './archives';
 import { qr } from './driver';
 import { tapIntoSqlite } from './storage';
 import { tourCounting } from './tourCounting';
@@ -168,6 +169,7 @@ export async function tourApp(app, visit, prepare) {
     tourHistory,
     tourCreate,
     tourSettings,
+    tourExchange,
     tourTroubles,
     tourDamage,
   ]) {
