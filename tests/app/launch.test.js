@@ -82,7 +82,9 @@ describe('a migration', () => {
   });
 
   test('with no room says so, and leaves Delete all history within reach', async () => {
-    await launchOnVersion1(jest.fn().mockRejectedValueOnce(new Error('database or disk is full')));
+    // It is tried a second time, in the reserve.
+    const full = new Error('database or disk is full');
+    await launchOnVersion1(jest.fn().mockRejectedValueOnce(full).mockRejectedValueOnce(full));
     expect([
       shows(/Nothing has been deleted. Device storage is full/),
       shows('Rescue history'),
