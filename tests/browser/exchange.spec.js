@@ -16,17 +16,16 @@ async function otherPhone(browser, baseURL) {
   return app;
 }
 
-async function nameSession(app, name) {
+/** Names the one session that has no name yet, and shares it With photos. */
+async function handOver(app, name) {
   await app.goTo('History');
-  await app.sessionMenu('Rename');
+  await app.button(/^Session actions(?!.*Aisle)/).click();
+  await app.answer('Rename');
   await app.field('Session name').fill(name);
   await app.answer('Save');
-  await app.text(name).waitFor();
-}
-
-async function shareSession(app, choice) {
-  await app.sessionMenu('Share');
-  return app.download(() => app.answer(choice));
+  await app.button(new RegExp(`^Session actions.*${name}`)).click();
+  await app.answer('Share');
+  return app.download(() => app.answer('With photos'));
 }
 
 test('two counters’ archives are pooled into one Totals spreadsheet, offline', async ({
@@ -38,15 +37,11 @@ test('two counters’ archives are pooled into one Totals spreadsheet, offline',
   await other.scan(UPC);
   await other.enter('Quantity', '12');
   await other.scan(BIN);
-  await nameSession(other, 'Aisle 1');
-  const first = await shareSession(other, 'With photos');
+  const first = await handOver(other, 'Aisle 1');
   await other.goTo('Scan');
   await other.button('End session').click();
   await other.enter('Type a code', UPC.text);
-  await other.goTo('History');
-  await other.row(/Typed/).waitFor();
-  await nameSession(other, 'Aisle 2');
-  const second = await shareSession(other, 'With photos');
+  const second = await handOver(other, 'Aisle 2');
   await other.page.context().close();
 
   await app.open('/settings');

@@ -3,8 +3,10 @@ import fs from 'node:fs';
 
 import { loadSettings } from '../../contexts/settingsStore';
 import stored from '../fixtures/version-1.json';
+import { unzipped } from '../support/archives';
 import { startBareCore } from '../support/bareCore';
 import { disk } from '../support/expoFileSystem';
+import { startPhone, stopPhones } from '../support/phones';
 
 afterAll(() => disk.erase());
 
@@ -41,4 +43,35 @@ test('version 1 settings are read', async () => {
     duplicateWindowSec: 60,
     formats: expect.not.arrayContaining(['itf14']),
   });
+});
+
+test('a version 1 archive is imported whole', async () => {
+  const archive = fs.readFileSync('tests/fixtures/archive-version-1.zip');
+  const files = unzipped(archive);
+  const imageAt = (path) => Buffer.from(files[path]).toString('latin1');
+  disk.erase();
+  const phone = await startPhone();
+  await phone.take(archive);
+  const { scans, sessions, lists, entries, codes } = phone.contents();
+  await stopPhones();
+
+  expect(scans).toMatchObject([
+    { text: 'Ärger 📦', scannedAt: 1799248116027, latitude: -33.8688, accuracyM: 8 },
+    { text: 'BOX-001', rawText: 'BOX-OO1', edited: 1, note: 'Bay 4, "top"' },
+    { format: 'ean13', quantity: 7 },
+    { format: 'typed', isDuplicate: 1, photo: null },
+  ]);
+  for (const { id, photo } of scans.slice(0, 3)) expect(photo).toBe(imageAt(`photos/${id}.jpg`));
+  expect(sessions).toMatchObject([
+    { name: 'Aisle 4', listId: lists[0].id, count: 2, items: 8 },
+    { name: null, listId: null, endedAt: 1799248119020 },
+  ]);
+  expect(entries).toMatchObject([
+    { name: 'Green tea', expected: 12, counted: 8 },
+    { code: '000731', expected: 3, counted: 0 },
+  ]);
+  expect(codes).toMatchObject([
+    { fields: { ssid: 'Yard' }, image: imageAt(`data/codes/${codes[0].id}.png`) },
+  ]);
+  expect(phone.values).toMatchObject({ theme: 'dark', duplicateWindowSec: 60 });
 });
