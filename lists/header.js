@@ -75,5 +75,10 @@ export function findStart(rows) {
     return { index: 0, hasHeadings: false };
   const above = rows[first - 1];
   if (!isWide(above)) return { index: first, hasHeadings: false };
-  return { index: first - 1, hasHeadings: !isLikeNext(above.cells, body.slice(0, 10)) };
+  // A title taken for a code does less harm than a code such as PUMP 7 taken for a title.
+  const mayBeCode = usualWidth === 1 && /\d/.test(above.cells.join(''));
+  return {
+    index: first - 1,
+    hasHeadings: !mayBeCode && !isLikeNext(above.cells, body.slice(0, 10)),
+  };
 }

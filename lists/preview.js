@@ -18,6 +18,7 @@ async function layoutOf(sheet, chosen, pace) {
   await sheet.read((row) => rows.push(row) < SAMPLE_ROWS, { pace });
   if (rows.length === 0) return null;
 
+  await pace();
   const start = findStart(rows);
   const { hasHeadings = start.hasHeadings } = chosen;
   const first = rows[start.index];

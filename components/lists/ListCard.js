@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { SPACE, TARGET } from '../../constants/metrics';
+import { SPACE } from '../../constants/metrics';
 import { t } from '../../locales';
 import { dayOf } from '../../utils/times';
 import { totalsRoute } from '../totals/totalsRoute';
@@ -24,7 +24,7 @@ export default function ListCard({ list, onMenu }) {
         onPress={() => router.push(totalsRoute({ listId: id }))}
         style={styles.summary}
       >
-        <AppText variant="title" numberOfLines={2} style={styles.name}>
+        <AppText variant="title" numberOfLines={2}>
           {name}
         </AppText>
         <Row wrap>
@@ -48,8 +48,7 @@ export default function ListCard({ list, onMenu }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
-  summary: { gap: SPACE.sm, padding: SPACE.lg },
-  name: { marginRight: TARGET },
-  menu: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
+  card: { flexDirection: 'row', alignItems: 'flex-start', padding: 0, gap: 0 },
+  summary: { flex: 1, gap: SPACE.sm, padding: SPACE.lg, paddingRight: 0 },
+  menu: { margin: SPACE.xs },
 });

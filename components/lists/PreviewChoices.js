@@ -20,17 +20,17 @@ const lettersOf = (index) =>
   String.fromCharCode(65 + (index % 26));
 
 /** `options` are `{ label, hint, value }`, and `name` is the choice's key in the preview. */
-function Choice({ name, hint, options, preview, onRevise }) {
+function Choice({ name, message, options, preview, onRevise }) {
   const { openMenu } = usePrompts();
   const label = t(`lists.preview.${name}`);
   const current = options.find(({ value }) => String(value) === String(preview.choices[name]));
 
   async function choose() {
     const items = options.map((option) => ({ ...option, checked: option === current }));
-    const value = await openMenu({ title: label, items });
+    const value = await openMenu({ title: label, message, items });
     if (value !== undefined && value !== current?.value) await onRevise({ [name]: value });
   }
-  return <ListRow label={label} hint={hint} value={current?.label} chevron onPress={choose} />;
+  return <ListRow label={label} hint={current?.label} chevron onPress={choose} />;
 }
 
 export function ColumnChoices(props) {
@@ -77,7 +77,7 @@ export function FileChoices(props) {
         {choices.encoding && (
           <Choice
             name="encoding"
-            hint={t('lists.preview.encodingHint')}
+            message={t('lists.preview.encodingHint')}
             options={optionsOf(LIST_ENCODINGS, 'encodings')}
             {...props}
           />

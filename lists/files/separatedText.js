@@ -7,7 +7,7 @@ import { filledCount, isCodeLike } from '../cells';
 import { findHeadings } from '../header';
 import { refusal } from '../refusal';
 
-const STEP_BYTES = 8 * 1024;
+const STEP_BYTES = 4 * 1024;
 const ROWS_TO_GUESS_FROM = 50;
 // Excel reads this first line as the separator, and does not show it as a row.
 const SEPARATOR_LINE = /^"?sep=(.)"?[\t;,]*(\r\n|\r|\n)/i;

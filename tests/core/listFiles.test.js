@@ -81,6 +81,7 @@ describe('the same list', () => {
     ['SKU-RED\nSKU-BLUE\nSKU-TAN', ['SKU-RED', 'SKU-BLUE', 'SKU-TAN']],
     ['Code\nSKU-RED\nSKU-BLUE', ['SKU-RED', 'SKU-BLUE']],
     ['Asset Tag 1\nAsset Tag 2', ['Asset Tag 1', 'Asset Tag 2']],
+    ['PUMP 7\nT-1\nT-2', ['PUMP 7', 'T-1', 'T-2']],
     ['TICKET1\nTICKET2', ['TICKET1', 'TICKET2']],
     ['ALPHA\nBRAVO\nCHARLIE', ['ALPHA', 'BRAVO', 'CHARLIE']],
     ['KXWPQ\nA7B2C\n9ZZ1M', ['KXWPQ', 'A7B2C', '9ZZ1M']],

@@ -2,7 +2,7 @@
 const STOCK = `Stock list, March
 
 Item,Barcode,On hand
-"Green tea, loose leaf, in a tin of 250 g with a very long description",2001234567893,"1,200"
+"Green tea, loose leaf, in a tin of 250 g",2001234567893,"1,200"
 Box of wristbands,BIN-A42,n/a
 Mug,2.00123E+12,4
 Total,,1204`;
