@@ -4,6 +4,7 @@ import { qr } from './driver';
 import { tapIntoSqlite } from './storage';
 import { tourCounting } from './tourCounting';
 import { tourDamage } from './tourDamage';
+import { tourLists } from './tourLists';
 
 const LONG_TEXT = `https://example.org/assets/${'pump-station-'.repeat(12)}7`;
 const RIGHT_TO_LEFT = 'مخزن ٥، الرف العلوي: صندوق قطع الغيار الكبيرة';
@@ -170,6 +171,7 @@ export async function tourApp(app, visit, prepare) {
     tourCreate,
     tourSettings,
     tourExchange,
+    tourLists,
     tourTroubles,
     tourDamage,
   ]) {
