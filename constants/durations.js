@@ -20,7 +20,7 @@ export const AIMING = {
   hint: SECOND,
 };
 
-export const STILLS = { latestStart: 700, timeout: 5 * SECOND };
+export const STILLS = { latestStart: 700, steadyInBrowser: 90, timeout: 5 * SECOND };
 
 export const POSITION = { freshFix: 5 * SECOND, oldestFix: 60 * SECOND, timeout: 5 * SECOND };
 

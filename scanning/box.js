@@ -2,7 +2,7 @@
 
 // iOS may give a linear code as the line that was scanned, which can be anywhere across its bars.
 const THICKEST_LINE = 8;
-const GROWN_SHAPE = 1 / 3;
+const GROWN_SHAPE = 2 / 3;
 
 /** The box of a camera event's `bounds`, or null when they are absent or empty. */
 export function boxOf(bounds) {

@@ -36,15 +36,16 @@ export function createPhotographer({ now, keep }) {
   function nextInView() {
     for (const read of waiting.keys()) {
       const unseenFor = now() - read.seen.last;
-      if (unseenFor <= STILLS.latestStart && isInScene(read)) return read;
+      const isSteady = read.seen.last - read.seen.first >= (camera.steadyFor ?? 0);
+      if (unseenFor <= STILLS.latestStart && isInScene(read) && isSteady) return read;
       if (unseenFor > READING.debounce) waiting.delete(read);
     }
     return null;
   }
 
   async function takeNext() {
-    const read = nextInView();
-    if (!read || busy || !camera) return;
+    const read = camera && nextInView();
+    if (!read || busy) return;
     const scanId = waiting.get(read);
     waiting.delete(read);
     busy = true;
@@ -54,7 +55,10 @@ export function createPhotographer({ now, keep }) {
   }
 
   return {
-    /** Null while the scanner is not looking. */
+    /**
+     * `{ takeStill, steadyFor }`, or null while the scanner is not looking. With `steadyFor`, a code
+     * gets its still only once it has been in view for that long.
+     */
     setCamera(next) {
       camera = next;
       scene += 1;

@@ -1,6 +1,7 @@
 // Finds the codes in an image with zxing-wasm, and names them as a phone's reader does.
 import { readBarcodes } from 'zxing-wasm/reader';
 
+import { FORMATS } from '../../constants/formats';
 import { isBinaryText, spellBytes } from '../../utils/binary';
 
 const TYPES = {
@@ -24,6 +25,18 @@ const OPTIONS = {
   textMode: 'Plain',
 };
 
+// A quarter of the time, and enough for a clear, upright code near the middle.
+const QUICK = {
+  ...OPTIONS,
+  tryHarder: false,
+  tryRotate: false,
+  tryInvert: false,
+  tryDownscale: false,
+};
+
+// It looks for bars only in rows this share of the image apart, and so reports them too short.
+const QUICK_ROW_STEP = 1 / 32;
+
 const utf8 = new TextDecoder();
 
 function textOf({ format, text, extra, bytes, contentType }) {
@@ -37,19 +50,21 @@ function textOf({ format, text, extra, bytes, contentType }) {
 }
 
 /** Resolves to `{ type, data, box }` for each code. `box` is in pixels from the image's middle. */
-export async function findCodes(image) {
-  return (await readBarcodes(image, OPTIONS)).map((result) => {
+export async function findCodes(image, { quick } = {}) {
+  return (await readBarcodes(image, quick ? QUICK : OPTIONS)).map((result) => {
     const xs = Object.values(result.position).map(({ x }) => x - image.width / 2);
     const ys = Object.values(result.position).map(({ y }) => y - image.height / 2);
+    // A variant, such as ITF-14, goes by its family's name.
+    const type = TYPES[result.format] ?? TYPES[result.symbology];
+    const unsampled = quick && FORMATS[type]?.linear ? (image.height * QUICK_ROW_STEP) / 2 : 0;
     return {
-      // A variant, such as ITF-14, goes by its family's name.
-      type: TYPES[result.format] ?? TYPES[result.symbology],
+      type,
       data: textOf(result),
       box: {
         left: Math.min(...xs),
-        top: Math.min(...ys),
+        top: Math.min(...ys) - unsampled,
         right: Math.max(...xs),
-        bottom: Math.max(...ys),
+        bottom: Math.max(...ys) + unsampled,
       },
     };
   });

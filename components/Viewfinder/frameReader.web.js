@@ -1,10 +1,10 @@
 // Sends each video frame to the decoding worker, and reports its codes as a phone's camera does.
 import wasmAddress from 'zxing-wasm/reader/zxing_reader.wasm';
 
-import { bestEffort } from '../../utils/bestEffort';
+import { nextShownFrame, openFrames } from './videoFrames.web';
 
 // A short queue, so that one slow frame does not cost the next ones.
-const MOST_IN_FLIGHT = 6;
+const MOST_IN_FLIGHT = 10;
 
 const worker = new Worker(new URL('./decoder.web', window.location.href));
 worker.postMessage({ wasmAddress });
@@ -29,47 +29,52 @@ function boundsInView({ left, top, right, bottom }, { view, photo }) {
 
 /** `geometry()` gives the sizes of the `view` and of a frame (`photo`), and the `magnification`. */
 export function readFrames(video, geometry, { onLooking, onSighting, onReady, onFault }) {
-  let stopped = false;
-  let ready = false;
+  let frames = null;
+  let [stopped, ready] = [false, false];
   let awaitingFrame = [];
 
   // Frames still with the worker are dropped, so that none can pass for a working camera.
-  function fail() {
-    if (!stopped) onFault();
+  function stop() {
     stopped = true;
+    frames?.stop();
   }
 
-  async function readFrame() {
-    if (stopped) return;
-    video.requestVideoFrameCallback(readFrame);
-    // The first callback can come before the video has a frame to give.
-    const frame =
-      waiting.length < MOST_IN_FLIGHT &&
-      (await bestEffort('cameraCheck', () => new VideoFrame(video)));
-    if (!frame) return;
+  function fail() {
+    if (!stopped) onFault();
+    stop();
+  }
+
+  async function report(frame) {
     const listeners = awaitingFrame;
     awaitingFrame = [];
     const { codes, failed } = await decode(frame, geometry().magnification);
     if (failed) fail();
     if (stopped) return;
-    if (!ready) {
-      ready = true;
-      video.srcObject.getVideoTracks()[0].addEventListener('ended', fail);
-      onReady();
-    }
+    if (!ready) onReady();
+    ready = true;
     onLooking();
     for (const { box, ...code } of codes) {
       onSighting({ ...code, bounds: boundsInView(box, geometry()) });
     }
     listeners.forEach((listener) => listener());
   }
-  video.requestVideoFrameCallback(readFrame);
+
+  async function readAll() {
+    await nextShownFrame(video);
+    if (stopped) return;
+    video.srcObject.getVideoTracks()[0].addEventListener('ended', fail);
+    frames = openFrames(video);
+    while (!stopped) {
+      const frame = await frames.next();
+      if (frame && !stopped && waiting.length < MOST_IN_FLIGHT) report(frame);
+      else frame?.close();
+    }
+  }
+  readAll().catch(fail);
 
   return {
     /** Resolves once a frame later than the present one has been reported. */
     caughtUp: () => new Promise((resolve) => awaitingFrame.push(resolve)),
-    stop() {
-      stopped = true;
-    },
+    stop,
   };
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { readFrames } from './frameReader.web';
 import { watchNextStream } from './lateStream.web';
 import { digitalMagnification } from './zoomScale';
+import { STILLS } from '../../constants/durations';
 
 function Viewfinder({ ref, torch, zoom, onView, onLooking, onSighting, onReady, onFault }) {
   const frame = useRef(null);
@@ -43,6 +44,9 @@ function Viewfinder({ ref, torch, zoom, onView, onLooking, onSighting, onReady, 
   useImperativeHandle(
     ref,
     () => ({
+      // A photo keeps the page busy for longer than a frame, so codes in quick succession get none.
+      steadyFor: STILLS.steadyInBrowser,
+
       async takeStill() {
         const geometry = reader.current.geometry();
         const { uri } = await camera.current.takePictureAsync({ imageType: 'jpg', quality: 0.9 });

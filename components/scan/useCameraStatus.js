@@ -30,7 +30,7 @@ export function useCameraStatus() {
     function link(ready) {
       if (!cameraRef.current) return;
       linked.current = ready;
-      scanner.setCamera(ready ? { takeStill: () => cameraRef.current?.takeStill() } : null);
+      scanner.setCamera(ready ? cameraRef.current : null);
       setStatus(ready ? 'ready' : 'unavailable');
     }
     return {
