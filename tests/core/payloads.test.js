@@ -1,6 +1,7 @@
 import { qr, startRig } from './rig';
 import { FORMAT_NAMES } from '../../constants/formats';
 import { cameraTypesFor, normaliseSighting } from '../../scanning/normalise';
+import { isBinaryText, spellBytes } from '../../utils/binary';
 import { restoreControls, showControls } from '../../utils/text';
 
 const UPC = '040000001232';
@@ -15,6 +16,9 @@ test.each([
   [{ type: 'org.iso.PDF417', data: 'x' }, 'pdf417', 'x'],
   [{ type: 'org.iso.Code39', data: ' X ' }, 'code39', ' X '],
   [{ type: 'Codabar', data: '123' }, 'codabar', '123'],
+  [{ type: 'codabar', data: 'A21234000567890B' }, 'codabar', '21234000567890'],
+  [{ type: 'codabar', data: 'c12-3d' }, 'codabar', '12-3'],
+  [{ type: 'code39', data: 'A123B' }, 'code39', 'A123B'],
   [qr('null'), 'qr', 'null'],
   [{ ...qr('null'), raw: 'null' }, 'qr', 'null'],
   [{ ...qr('null'), raw: 'bytes' }, 'qr', 'bytes'],
@@ -22,6 +26,8 @@ test.each([
   [{ ...qr('Shed pw123456'), raw: WIFI }, 'qr', WIFI],
   [{ ...qr('Tür 3'), raw: 'T\uFFFDr 3' }, 'qr', 'Tür 3'],
   [{ ...qr('Tür pw'), raw: 'WIFI:S:T\uFFFDr;P:pw;;' }, 'qr', 'WIFI:S:T\uFFFDr;P:pw;;'],
+  [{ ...qr('Tür 3'), raw: 'T\uFFFDFCr 3' }, 'qr', 'Tür 3'],
+  [{ ...qr('Unknown encoding'), raw: '\uFFFDC8\uFFFDC9' }, 'qr', '\uFFFDC8\uFFFDC9'],
   [{ type: 'code128', data: GS1 }, 'code128', GS1],
   [{ type: 'code128', data: `]C1${GS1}` }, 'code128', GS1],
   [{ type: 'datamatrix', data: `\x1D${GS1}` }, 'datamatrix', GS1],
@@ -48,6 +54,19 @@ test('events that hold no code give no record and no feedback', async () => {
   for (const event of [...empty, ...unknown, null]) rig.scanner.sight(event);
   await rig.wait();
   expect([rig.scans(), rig.signals]).toEqual([[], []]);
+});
+
+test('two binary tickets that differ in one byte are two codes, and are known as binary', async () => {
+  const rig = await startRig();
+  for (const data of ['null', 'T\u00E9']) {
+    for (const last of [0x80, 0x81]) {
+      await rig.hold({ ...qr(data), raw: spellBytes([0x54, 0xe9, 0x01, data.length, last]) });
+    }
+  }
+  expect(rig.signals).toEqual(Array(4).fill('saved'));
+  expect(rig.texts()[0]).toBe('T\uFFFDE9\x01\x04\uFFFD80');
+  expect(rig.texts().every(isBinaryText)).toBe(true);
+  expect([GS1, 'Tür 3', '測試', 'a\r\n\tb'].some(isBinaryText)).toBe(false);
 });
 
 test('awkward text is stored whole', async () => {

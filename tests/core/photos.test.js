@@ -166,6 +166,14 @@ describe('stills', () => {
     expect([rig.texts(), failedExtras.getState().untold]).toEqual([numbered(4), []]);
   });
 
+  test('a camera that wants a steady code takes no still of one that only passes', async () => {
+    const rig = await startRig();
+    rig.camera.steadyFor = 90;
+    await rig.hold(qr('passing'), 100);
+    await rig.hold(qr('steady'), 200);
+    expect(await Promise.all(rig.scans().map(rig.photoOf))).toEqual([null, 'steady']);
+  });
+
   test('thumbnails still open after the documents folder moves', async () => {
     const rig = await startRig({ inMemory: true });
     await rig.hold(qr('kept'));

@@ -41,6 +41,11 @@ export async function createDriver(page, address) {
     cameraReady: () =>
       page.waitForFunction(() => document.querySelector('video')?.readyState === 4),
 
+    cameraState: () =>
+      page.evaluate(() => ({ opened: window.testCamera.opened, live: window.testCamera.live() })),
+
+    count: async () => parseInt(await visible(/^\d+ in this session$/).textContent(), 10),
+
     loadImage: (name, source) =>
       page.evaluate((picture) => window.testCamera.load(...picture), [name, source]),
 
@@ -69,14 +74,14 @@ export async function createDriver(page, address) {
       await page.evaluate((all) => window.testCamera.play(all), steps);
     },
 
-    /** Holds each code up until the counter moves, and a moment longer for its photo. */
+    /** Holds each code up until the counter moves, and some frames longer for its photo. */
     async scan(...codes) {
       await app.loadCodes(codes);
       for (const { text } of codes) {
-        const before = parseInt(await visible(/^\d+ in this session$/).textContent(), 10);
+        const before = await app.count();
         await app.hold(text);
         await app.counter(before + 1).waitFor();
-        await page.waitForTimeout(400);
+        await app.show(text);
       }
       await app.hold(null);
     },

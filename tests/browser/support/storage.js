@@ -48,6 +48,8 @@ export const reservedBytes = (page) =>
 /** The stored images, as `{ path: dataUri }`. */
 export const storedImages = (page) =>
   page.evaluate(async () => {
+    // Opening it before the app does would make it, with no store.
+    if (!(await indexedDB.databases()).some(({ name }) => name === 'files')) return {};
     const done = (request) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const store = (await done(indexedDB.open('files'))).transaction('images').objectStore('images');

@@ -3,7 +3,7 @@ export function installTestCamera() {
   const FRAME = { width: 720, height: 1280 };
   const FIT = { width: 432, height: 768 };
   // More than can be on their way to the decoder.
-  const FRAMES_TO_BE_SURE = 14;
+  const FRAMES_TO_BE_SURE = 18;
   const pictures = new Map();
   const tracks = [];
   let held = null;
