@@ -1,10 +1,12 @@
 // Reading many scans, in short turns of the queue.
 // A scope is `{ seqs }`, `{ sessionIds }`, `{ listId }`, or `{}` for all history.
 import { entryColumn } from './matching';
+import { IN_IDS } from './mergeScans';
 
 const CHUNK = 500;
 // How many scans one turn may look at, to find those of several sessions.
 const EXAMINED = 2000;
+const SESSIONS_PER_TURN = 200;
 
 const JOINED_COLUMNS = {
   name: entryColumn('name'),
@@ -12,72 +14,82 @@ const JOINED_COLUMNS = {
   sessionName: '(SELECT name FROM sessions WHERE id = sessionId)',
 };
 
-/** SQL that picks a scope's rows of `sessions`, given the values of `scopeValues`. */
-export function sessionsOf({ sessionIds, listId }) {
-  if (sessionIds) return 'id IN (SELECT value FROM json_each($sessionIds)) AND NOT deleting';
-  return listId ? 'listId = $listId AND NOT deleting' : 'NOT deleting';
-}
+const STRETCH = `
+  SELECT max(seq) AS upTo, json_group_array(DISTINCT sessionId) AS ids FROM
+    (SELECT seq, sessionId FROM scans WHERE seq > $after AND seq <= $last ORDER BY seq LIMIT ${EXAMINED})`;
 
-export const scopeValues = ({ sessionIds, listId }) => ({
-  sessionIds: JSON.stringify(sessionIds ?? []),
-  listId,
-});
+const SESSIONS = `
+  SELECT rowid, *, (SELECT min(seq) FROM scans WHERE sessionId = sessions.id) AS firstSeq
+  FROM sessions WHERE NOT deleting`;
+
+const byStart = (one, other) => one.startedAt - other.startedAt || (one.id < other.id ? -1 : 1);
 
 export function createBatchStore({ enqueue }) {
+  const all = (sql, values) => enqueue((db) => db.all(sql, values));
+
   function select(columns, where, values) {
     const list = columns.map((name) => `${JOINED_COLUMNS[name] ?? name} AS ${name}`).join(', ');
-    const sql = `SELECT seq, ${list} FROM scans WHERE ${where} ORDER BY seq LIMIT ${CHUNK}`;
-    return enqueue((db) => db.all(sql, values));
+    return all(`SELECT seq, ${list} FROM scans WHERE ${where} ORDER BY seq LIMIT ${CHUNK}`, values);
+  }
+
+  async function sessionsOf({ sessionIds, listId }) {
+    const sessions = [];
+    if (sessionIds) {
+      const unread = [...new Set(sessionIds)];
+      while (unread.length > 0) {
+        const ids = JSON.stringify(unread.splice(-SESSIONS_PER_TURN));
+        sessions.push(...(await all(`${SESSIONS} AND id ${IN_IDS}`, { ids })));
+      }
+      return sessions;
+    }
+    const sql = `${SESSIONS} ${listId ? 'AND listId = $listId' : ''} AND rowid > $after
+      ORDER BY rowid LIMIT ${SESSIONS_PER_TURN}`;
+    for (let after = 0; after !== undefined;) {
+      const some = await all(sql, { listId, after });
+      sessions.push(...some);
+      after = some[SESSIONS_PER_TURN - 1]?.rowid;
+    }
+    return sessions;
   }
 
   async function readListed(seqs, columns, onChunk) {
     const sorted = Float64Array.from(seqs).sort();
     for (let done = 0; done < sorted.length;) {
       const chunk = Array.from(sorted.subarray(done, done + CHUNK));
-      const rows = await select(columns, 'seq IN (SELECT value FROM json_each($seqs))', {
-        seqs: JSON.stringify(chunk),
-      });
+      const rows = await select(columns, `seq ${IN_IDS}`, { ids: JSON.stringify(chunk) });
       done += chunk.length;
       if (rows.length > 0) await onChunk(rows, { done, total: sorted.length });
     }
   }
 
-  const extentOf = (scope) =>
-    enqueue((db) =>
-      db.first(
-        `SELECT count(*) AS sessions, min(id) AS sessionId, sum(count) AS total, max(lastSeq) AS last,
-          ${
-            scope.sessionIds || scope.listId
-              ? 'min((SELECT min(seq) FROM scans WHERE sessionId = sessions.id))'
-              : '(SELECT min(seq) FROM scans)'
-          } AS first
-        FROM sessions WHERE ${sessionsOf(scope)}`,
-        scopeValues(scope),
-      ),
-    );
-
-  async function endOfStretch(after) {
-    const sql = `SELECT seq FROM scans WHERE seq > $after ORDER BY seq LIMIT 1 OFFSET ${EXAMINED}`;
-    return (await enqueue((db) => db.first(sql, { after })))?.seq ?? Infinity;
-  }
-
   // Stops at the scans that there were at the start, so that it ends while scanning goes on.
   async function readSessions(scope, columns, onChunk) {
-    const { sessions, sessionId, total, first, last } = await extentOf(scope);
-    const values = { ...scopeValues(scope), sessionId };
-    const several = sessions > 1 && (scope.sessionIds || scope.listId);
-    // The + keeps SQLite off the sessions' index, from which it would have to sort every scan.
-    const inScope = several
-      ? `+sessionId IN (SELECT id FROM sessions WHERE ${sessionsOf(scope)})`
-      : sessions > 1 || 'sessionId = $sessionId';
+    const wanted = new Set();
+    let [after, last, done, total] = [Infinity, 0, 0, 0];
+    for (const { id, firstSeq, lastSeq, count } of await sessionsOf(scope)) {
+      wanted.add(id);
+      after = Math.min(after, firstSeq - 1);
+      last = Math.max(last, lastSeq);
+      total += count;
+    }
 
-    for (let after = first - 1, done = 0; sessions > 0 && after < last;) {
-      const upTo = several ? Math.min(last, await endOfStretch(after)) : last;
-      const where = `seq > $after AND seq <= $upTo AND ${inScope}`;
-      const rows = await select(columns, where, { ...values, after, upTo });
-      after = rows.length === CHUNK ? rows.at(-1).seq : upTo;
-      done += rows.length;
-      if (rows.length > 0) await onChunk(rows, { done, total });
+    async function readUpTo(upTo, inScope, values) {
+      while (after < upTo) {
+        const where = `seq > $after AND seq <= $upTo AND ${inScope}`;
+        const rows = await select(columns, where, { ...values, after, upTo });
+        after = rows.length === CHUNK ? rows.at(-1).seq : upTo;
+        done += rows.length;
+        if (rows.length > 0) await onChunk(rows, { done, total });
+      }
+    }
+
+    if (wanted.size === 1) return readUpTo(last, 'sessionId = $id', { id: [...wanted][0] });
+    while (after < last) {
+      const [stretch] = await all(STRETCH, { after, last });
+      const ids = JSON.parse(stretch.ids).filter((id) => wanted.has(id));
+      if (ids.length === 0) after = stretch.upTo ?? last;
+      // The + keeps SQLite off the sessions' index, from which it would have to sort their scans.
+      else await readUpTo(stretch.upTo, `+sessionId ${IN_IDS}`, { ids: JSON.stringify(ids) });
     }
   }
 
@@ -90,12 +102,6 @@ export function createBatchStore({ enqueue }) {
       scope.seqs ? readListed(scope.seqs, columns, onChunk) : readSessions(scope, columns, onChunk),
 
     /** A scope's sessions, oldest first. */
-    sessions: (scope) =>
-      enqueue((db) =>
-        db.all(
-          `SELECT * FROM sessions WHERE ${sessionsOf(scope)} ORDER BY startedAt, id`,
-          scopeValues(scope),
-        ),
-      ),
+    sessions: async (scope) => (await sessionsOf(scope)).sort(byStart),
   };
 }

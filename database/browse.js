@@ -44,6 +44,11 @@ const SEQS = `
   SELECT sessionId, json_group_array(seq) AS seqs, json_group_array(quantity) AS quantities
   ${STRETCH} AND ${MATCHES} GROUP BY sessionId`;
 
+const SIZE = `
+  SELECT max(place) AS upTo, total(count) AS scans, total(items) AS items, count(*) AS sessions
+  FROM (SELECT rowid AS place, count, items FROM sessions
+    WHERE rowid > $after AND NOT deleting ORDER BY rowid LIMIT ${EXAMINED})`;
+
 const termsOf = ({ query = '', format = null }) => ({ ...searchTerms(query), format });
 const cursorOf = ({ lastSeq, seq }) => ({ lastSeq, seq });
 
@@ -89,13 +94,15 @@ export function createBrowseStore({ enqueue }) {
       return { rows, next: rows.length === PAGE_SIZE ? cursorOf(rows.at(-1)) : null };
     },
 
-    size: () =>
-      enqueue((db) =>
-        db.first(
-          `SELECT coalesce(sum(count), 0) AS scans, coalesce(sum(items), 0) AS items,
-            count(*) AS sessions FROM sessions WHERE NOT deleting`,
-        ),
-      ),
+    async size() {
+      const size = { scans: 0, items: 0, sessions: 0 };
+      for (let part = { upTo: 0, sessions: EXAMINED }; part.sessions === EXAMINED;) {
+        const after = part.upTo;
+        part = await enqueue((db) => db.first(SIZE, { after }));
+        for (const name of Object.keys(size)) size[name] += part[name];
+      }
+      return size;
+    },
 
     /**
      * Every match, loaded or not, in one session if it is given: a Map from each session's id to

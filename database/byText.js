@@ -1,5 +1,4 @@
 // Finding scans by their current text, in short turns of the queue.
-import { scopeValues, sessionsOf } from './batches';
 import { entryIdSql } from './matching';
 import { holdsTerms } from './searching';
 import { stopIfAborted } from '../utils/errors';
@@ -10,9 +9,9 @@ const CHUNK = 500;
 const EXAMINED = 2000;
 const NEWEST = Number.MAX_SAFE_INTEGER;
 
-const withText = (scope) => `
+const WITH_TEXT = `
   SELECT scans.id, seq, format, scannedAt, quantity, note, name AS sessionName,
-    startedAt, sessions.id IN (SELECT id FROM sessions WHERE ${sessionsOf(scope)}) AS inScope
+    startedAt, sessionId, listId, deleting
   FROM scans CROSS JOIN sessions ON sessions.id = sessionId
   WHERE matchKey = $matchKey AND text = $text AND seq < $before
   ORDER BY seq DESC LIMIT ${CHUNK}`;
@@ -43,12 +42,15 @@ export function createTextStore({ enqueue }) {
 
   return {
     /** The latest `limit` scans with this text in a scope of sessions, newest first. */
-    async scans(text, scope, limit) {
-      const values = { text, ...matchKeys(text), ...scopeValues(scope) };
+    async scans(text, { sessionIds, listId }, limit) {
+      const values = { text, ...matchKeys(text) };
+      const wanted = sessionIds && new Set(sessionIds);
+      const isInScope = (row) =>
+        wanted ? wanted.has(row.sessionId) : !listId || row.listId === listId;
       const found = [];
       for (let before = NEWEST; found.length < limit;) {
-        const rows = await all(withText(scope), { ...values, before });
-        found.push(...rows.filter((row) => row.inScope));
+        const rows = await all(WITH_TEXT, { ...values, before });
+        found.push(...rows.filter((row) => !row.deleting && isInScope(row)));
         if (rows.length < CHUNK) break;
         before = rows.at(-1).seq;
       }
