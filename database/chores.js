@@ -15,32 +15,29 @@ export const addChore = (db, kind, target = null, total = 0) =>
  * `steps[kind](db, chore)` does up to ROWS_PER_STEP rows, and resolves to how many it did.
  * Fewer than that ends the chore.
  */
-export function createChores({ enqueue, notify }, steps) {
+export function createChores({ enqueue, notify, commitSteps }, steps) {
   // Delete all history notes its parts in the same table, and does them itself.
   const kinds = Object.keys(steps).map((kind) => `'${kind}'`);
   const nextChore = `SELECT * FROM chores WHERE kind IN (${kinds}) ORDER BY seq LIMIT 1`;
   let running = Promise.resolve();
 
-  async function takeStep(db) {
-    const chore = await db.first(nextChore);
-    if (!chore) return null;
-    return db.transaction(async () => {
-      const rows = await steps[chore.kind](db, chore);
-      if (rows < ROWS_PER_STEP) await db.run('DELETE FROM chores WHERE seq = $seq', chore);
-      return { rows, total: chore.total };
-    });
+  async function* allSteps(onProgress) {
+    let [chore, rows, done] = [null, 0, 0];
+    async function takeStep(db) {
+      chore = await db.first(nextChore);
+      rows = chore ? await steps[chore.kind](db, chore) : 0;
+      if (chore && rows < ROWS_PER_STEP) await db.run('DELETE FROM chores WHERE seq = $seq', chore);
+    }
+    do {
+      yield takeStep;
+      done += rows;
+      if (rows === ROWS_PER_STEP) onProgress?.({ done, total: Math.max(done, chore.total) });
+    } while (chore);
   }
 
   async function takeAllSteps(onProgress) {
-    let done = null;
-    try {
-      for (let step; (step = await enqueue(takeStep));) {
-        done += step.rows;
-        if (step.rows === ROWS_PER_STEP) onProgress?.({ done, total: Math.max(done, step.total) });
-      }
-    } finally {
-      if (done !== null) notify('counts');
-    }
+    if (await enqueue((db) => db.first(nextChore)))
+      await commitSteps(allSteps(onProgress)).finally(() => notify('counts'));
   }
 
   return {

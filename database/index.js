@@ -3,6 +3,7 @@ import { createBatchStore } from './batches';
 import { createBrowseStore } from './browse';
 import { createTextStore } from './byText';
 import { createChores } from './chores';
+import { createCommits } from './commits';
 import { createCodeStore } from './createdCodes';
 import { createDeletionStore, DELETION_STEPS } from './deleting';
 import { createErasureStore } from './erase';
@@ -38,9 +39,13 @@ export async function openStore(connection, { newId, devices, onProgress }) {
   const listeners = [];
   const notify = (change) => listeners.forEach((listener) => listener(change));
   const write = (change, job) => enqueue(job).finally(() => notify(change));
-  const chores = createChores({ enqueue, notify }, { ...DELETION_STEPS, ...LIST_STEPS });
+  const { commitSteps, setScanning } = createCommits(enqueue, devices);
+  const chores = createChores(
+    { enqueue, notify, commitSteps },
+    { ...DELETION_STEPS, ...LIST_STEPS },
+  );
   const { sessions, settleExpiry } = createSessionStore({ enqueue, write, chores });
-  const access = { enqueue, write, notify, chores, settleExpiry, newId, evenWhenFull };
+  const access = { enqueue, write, notify, commitSteps, chores, settleExpiry, newId, evenWhenFull };
 
   const store = {
     sessions,
@@ -55,6 +60,8 @@ export async function openStore(connection, { newId, devices, onProgress }) {
     merge: createMergeStore(access),
     codes: createCodeStore(access),
     erasure: createErasureStore(access),
+    /** While the camera is on, long work keeps its commits short. */
+    setScanning,
     refillReserve: refill,
     isSound: () => enqueue(isSound),
     close: () => closeAfterQueue(enqueue, connection),

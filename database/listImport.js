@@ -21,7 +21,7 @@ const rowOf = (listId, { code, name, expected }) => ({
 });
 
 /** `remove(id)` deletes a list with its entries. */
-export function createListImport({ enqueue, write }, remove) {
+export function createListImport({ enqueue, write, commitSteps }, remove) {
   /**
    * Adds `{ id, name, usedOnce, createdAt, updatedAt }`, whole or not at all. `fill(addEntries)`
    * supplies its `{ code, name, expected }` in order, in arrays of any length, each code once.
@@ -31,13 +31,13 @@ export function createListImport({ enqueue, write }, remove) {
     const pace = createPacer(signal);
     let done = 0;
 
-    async function addEntries(entries) {
+    async function* stepsFor(entries) {
       for (let start = 0; start < entries.length; start += ROWS_PER_STEP) {
         const rows = entries
           .slice(start, start + ROWS_PER_STEP)
           .map((each) => rowOf(list.id, each));
         await pace();
-        await enqueue((db) => db.transaction(() => db.insert('entries', COLUMNS, rows)));
+        yield (db) => db.insert('entries', COLUMNS, rows);
         onProgress?.((done += rows.length));
       }
     }
@@ -47,7 +47,7 @@ export function createListImport({ enqueue, write }, remove) {
       await remove(list.id);
     await enqueue((db) => db.run(INSERT_LIST, list));
     try {
-      await fill(addEntries);
+      await fill((entries) => commitSteps(stepsFor(entries)));
       await pace();
       await write('counts', (db) => db.run('UPDATE lists SET ready = 1 WHERE id = $id', list));
     } catch (error) {

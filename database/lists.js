@@ -33,7 +33,14 @@ export const LIST_STEPS = {
   },
 };
 
-export function createListStore({ enqueue, write, chores, settleExpiry, evenWhenFull }) {
+export function createListStore({
+  enqueue,
+  write,
+  commitSteps,
+  chores,
+  settleExpiry,
+  evenWhenFull,
+}) {
   async function change(work, onProgress) {
     await write('counts', async (db) => {
       await settleExpiry(db);
@@ -54,7 +61,7 @@ export function createListStore({ enqueue, write, chores, settleExpiry, evenWhen
   );
 
   return {
-    ...createListImport({ enqueue, write }, remove),
+    ...createListImport({ enqueue, write, commitSteps }, remove),
     remove,
 
     all: () =>

@@ -37,7 +37,7 @@ async function updateSession(db, theirs) {
     await db.run(`UPDATE sessions SET listId = ${OWN_LIST} WHERE id = $id`, theirs);
 }
 
-export function createMergeStore({ enqueue, notify, chores }) {
+export function createMergeStore({ enqueue, notify, commitSteps, chores }) {
   // Screens are told once, by `finish`: reading them again after each step would slow the import.
   const step = (work) => enqueue((db) => db.transaction(() => work(db)));
 
@@ -57,7 +57,21 @@ export function createMergeStore({ enqueue, notify, chores }) {
       return count;
     },
 
-    addScans: (scans, options) => step((db) => addScans(db, scans, options)),
+    /** `chunks` gives the scans in order. Resolves to how many were added. */
+    async addScans(chunks, options, onChunk) {
+      let [lastSeq, added] = [-1, 0];
+      async function* steps() {
+        for await (const scans of chunks) {
+          yield async (db) => {
+            const seqs = await addScans(db, scans, { ...options, lastSeq });
+            [lastSeq, added] = [seqs.at(-1) ?? lastSeq, added + seqs.length];
+          };
+          await onChunk(scans.length);
+        }
+      }
+      await commitSteps(steps());
+      return added;
+    },
 
     updateSessions: (sessions) =>
       step(async (db) => {

@@ -14,6 +14,7 @@ function parametersOf(values = {}, names) {
 /** Returns `enqueue(job)`. A job has the connection to itself until its promise settles. */
 export function createQueue(connection) {
   const statements = new Map();
+  let waiting = 0;
 
   async function execute(sql, values, collect) {
     if (!statements.has(sql)) {
@@ -32,6 +33,9 @@ export function createQueue(connection) {
   }
 
   const db = {
+    /** Whether no other job waits for its turn. */
+    isAlone: () => waiting === 0,
+
     exec: (sql) => connection.execAsync(sql),
     run: (sql, values) => execute(sql, values, (result) => result),
     // Always read to the end: a cursor left open would hold back checkpoints.
@@ -66,7 +70,11 @@ export function createQueue(connection) {
 
   let tail = Promise.resolve();
   return function enqueue(job) {
-    const result = tail.then(() => job(db));
+    waiting += 1;
+    const result = tail.then(() => {
+      waiting -= 1;
+      return job(db);
+    });
     tail = result.then(noResult, noResult);
     return result;
   };

@@ -110,6 +110,11 @@ export async function startScanner({ store, settings, devices, history, clock, n
       onCounted: () => devices.signal('saved', settings.getState()),
     }),
 
+    setCamera(camera) {
+      store.setScanning(camera !== null);
+      watcher.setCamera(camera);
+    },
+
     /**
      * Records a typed code, and throws if that fails. With `queryDoubt`, a retail number with a
      * wrong check digit is not recorded, and the result is null.

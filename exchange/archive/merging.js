@@ -70,12 +70,8 @@ async function mergeCodes(job) {
 
 async function mergeScans({ store, contents, pace, advance }, choices) {
   const { sessions } = contents;
-  let [lastSeq, added] = [-1, 0];
-  for await (const scans of recordsAt(contents, recordsPath('scans'))) {
-    const seqs = await store.merge.addScans(scans, { ...choices, lastSeq, sessions });
-    [lastSeq, added] = [seqs.at(-1) ?? lastSeq, added + seqs.length];
-    await advance(scans.length);
-  }
+  const scans = recordsAt(contents, recordsPath('scans'));
+  const added = await store.merge.addScans(scans, { ...choices, sessions }, advance);
   await inSteps([...sessions.values()], pace, store.merge.updateSessions);
   return added;
 }
