@@ -14,7 +14,7 @@ export async function startBareCore(path, { files, clock = deviceClock } = {}) {
     connection,
     clock,
     newId: randomUUID,
-    settings: { getState: () => values },
+    settings: { getState: () => values, change: (change) => Object.assign(values, change) },
     devices: { files, databaseFile, signal() {} },
   });
   core.scanner.setCamera({});
