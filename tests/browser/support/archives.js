@@ -34,7 +34,7 @@ export async function tourExchange(app, visit) {
   await app.button('With photos').waitFor();
   await visit('share');
   await app.answer('Close');
-  await app.row('BIN-A42').click();
+  await app.row('BIN-A42, Code 128').click();
   await app.button('Delete').click();
   await app.answer('Delete');
 
