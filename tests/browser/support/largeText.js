@@ -41,6 +41,21 @@ function scaleTexts(systemScale) {
   }
 }
 
+/** Runs in the page. It gives each useWindowDimensions() a font scale, which is always 1 here. */
+function setFontScale(fontScale) {
+  const root = document.getElementById('root');
+  const key = Object.keys(root).find((name) => name.startsWith('__reactContainer$'));
+  const fibers = [root[key].stateNode.current];
+  for (const fiber of fibers) {
+    for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+      const state = hook.memoizedState;
+      if (state?.fontScale && state.fontScale !== fontScale)
+        hook.queue?.dispatch?.({ ...state, fontScale });
+    }
+    fibers.push(...[fiber.child, fiber.sibling].filter(Boolean));
+  }
+}
+
 function restoreTexts() {
   for (const element of document.querySelectorAll('[data-scaled]')) delete element.dataset.scaled;
 }
@@ -64,12 +79,14 @@ export const settle = (page) => page.evaluate(untilStill);
 export async function withLargeText(page, look) {
   // A list lays its rows out again, and may add some.
   for (let pass = 0; pass < 2; pass += 1) {
+    await page.evaluate(setFontScale, LARGEST_SCALE);
     await page.evaluate(scaleTexts, LARGEST_SCALE);
     await settle(page);
   }
   try {
     return await look();
   } finally {
+    await page.evaluate(setFontScale, 1);
     await page.evaluate(restoreTexts);
     await settle(page);
   }
