@@ -4,7 +4,7 @@ import { onOneLine, showControls } from './text';
 // Hermes has no Intl.Segmenter. This keeps flags, joined emoji and accents whole.
 const CHARACTER =
   /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D[^])*/gu;
-export const TAIL_LENGTH = 8;
+const TAIL_LENGTH = 8;
 
 // Joiners and direction marks are part of the spelling between letters of other scripts and emoji.
 const INVISIBLE = /(?<![^\0-\x7F])\p{Cf}|\p{Cf}(?![^\0-\x7F])|[\u200B\u2060\uFEFF\u202A-\u202E]/gu;
