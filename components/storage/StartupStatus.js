@@ -26,7 +26,7 @@ function Failure({ error, job }) {
   return (
     <Page>
       <View style={styles.fill} aria-hidden={Boolean(dialog)} inert={Boolean(dialog)}>
-        <ScrollView contentContainerStyle={styles.fill}>
+        <ScrollView contentContainerStyle={styles.content}>
           <EmptyState
             icon="alert-circle-outline"
             title={t('startup.failed')}
@@ -60,4 +60,4 @@ export default function StartupStatus() {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flexGrow: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, content: { flexGrow: 1 } });
