@@ -27,4 +27,5 @@ export const EXTRAS = {
   release: NEVER,
   reserve: NEVER,
   systemTheme: NEVER,
+  wakeLock: NEVER,
 };

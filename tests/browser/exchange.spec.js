@@ -1,20 +1,12 @@
 // Handing work over between phones, each of which is a browser context of its own.
 import { unzipped } from '../support/archives';
 import { parseXlsx } from '../support/xlsx';
-import { backUp, importArchive } from './support/archives';
-import { createDriver } from './support/driver';
+import { backUp, importArchive, otherPhone } from './support/archives';
 import { expect, qr, test } from './support/fixtures';
 import { storedImages } from './support/storage';
 
 const UPC = { format: 'upca', text: '040000001232' };
 const BIN = { format: 'code128', text: '000731' };
-
-async function otherPhone(browser, baseURL) {
-  const context = await browser.newContext({ permissions: ['camera'] });
-  const app = await createDriver(await context.newPage(), baseURL);
-  await app.open();
-  return app;
-}
 
 /** Names the one session that has no name yet, and shares it With photos. */
 async function handOver(app, name) {

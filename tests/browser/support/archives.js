@@ -1,4 +1,13 @@
 // Backing up and importing as a person would, and those screens' part of the tour.
+import { createDriver } from './driver';
+
+/** A second phone is a browser context of its own. */
+export async function otherPhone(browser, baseURL) {
+  const context = await browser.newContext({ permissions: ['camera'] });
+  const app = await createDriver(await context.newPage(), baseURL);
+  await app.open();
+  return app;
+}
 
 export async function backUp(app) {
   await app.goTo('Settings');
