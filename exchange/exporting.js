@@ -1,7 +1,7 @@
 // Getting scans out: as spreadsheets, CSV, text and archives.
 // A scope is `{ sessionIds }` or `{ listId }`; Scans CSV also takes `{ seqs }`, or `{}` for all.
-import { writeCsv } from './csv';
 import { followProgress } from './pacing';
+import { addLabels } from './sessionLabels';
 import {
   fieldsOf,
   scansCsvColumns,
@@ -41,6 +41,7 @@ function writeSheet(job, table) {
     throw new TooManyRowsError(t('share.tooManyRows', { rows: table.size, limit: MAX_SHEET_ROWS }));
   return require('./xlsx').writeXlsx(job, table);
 }
+const writeCsv = (...values) => require('./csv').writeCsv(...values);
 const writeArchive = (...values) => require('./archive/writing').writeArchive(...values);
 
 export function createExporter({ store, history, files, settings, clock }) {
@@ -59,7 +60,9 @@ export function createExporter({ store, history, files, settings, clock }) {
     const title = Array.from(words).slice(0, NAME_LENGTH).join('');
     const time = clock.wall();
     const fileName = [kind, title, fileStamp(time)].filter(Boolean).join('-');
-    return { ...described, files, time, name: fileName, pace: followProgress(options) };
+    const pace = followProgress(options);
+    await addLabels(described.sessions, pace);
+    return { ...described, files, time, name: fileName, pace };
   }
 
   const scansTable = (scope, columns) => ({

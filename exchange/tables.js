@@ -91,8 +91,9 @@ function perSessionColumns(sessions) {
   for (const [id, label] of sessionLabels(sessions, FIXED_NAMES)) {
     if (!groups.has(foldName(label))) groups.set(foldName(label), { label, ids: [] });
     groups.get(foldName(label)).ids.push(id);
+    if (groups.size > MAX_SESSION_COLUMNS) return [];
   }
-  if (sessions.length < 2 || groups.size > MAX_SESSION_COLUMNS) return [];
+  if (sessions.length < 2) return [];
   return [...groups.values()].map(({ label, ids }) =>
     derived('number', label, [], ({ bySession }) =>
       ids.reduce((sum, id) => sum + (bySession?.[id] ?? 0), 0),

@@ -3,6 +3,7 @@ import { writeXlsxStream } from 'hucre/xlsx';
 
 import { removeOutput, writeOutput } from './outputFile';
 import { countUpTo } from './pacing';
+import { splitFiles } from './splitFile';
 import { cellOf, headerStyleOf, styleOf, widthOf } from './xlsxCells';
 import { writeZip } from './zipWriter';
 import { openZip } from '../utils/zipReader';
@@ -72,7 +73,7 @@ async function compress(plain, zip, onShare) {
 export async function writeXlsx({ files, name, time, pace }, table) {
   // Each of the two passes is half of the progress.
   const advance = countUpTo(table.size, pace);
-  const plain = await writeOutput(files, `${name}.plain`, (output) =>
+  const plain = await writeOutput(splitFiles(files), `${name}.plain`, (output) =>
     streamWorkbook(output, table, (rows) => advance(rows / 2)),
   );
   try {

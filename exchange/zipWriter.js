@@ -4,6 +4,7 @@ import { buf as crc32 } from 'crc-32';
 import { Deflate, strToU8 } from 'fflate';
 
 import { openOutput, removeOutput, writeOutput } from './outputFile';
+import { splitFiles } from './splitFile';
 import {
   DIRECTORY_ENTRY,
   END,
@@ -137,7 +138,7 @@ function createZip({ output, directory, openScratch, time, pace }) {
 export function writeZip({ files, name, time, pace }, fill) {
   const scratches = [];
   async function openScratch() {
-    const scratch = await openOutput(files, `${name}.part${scratches.length}`);
+    const scratch = await openOutput(splitFiles(files), `${name}.part${scratches.length}`);
     scratches.push(scratch.file);
     return scratch;
   }
