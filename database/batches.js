@@ -8,9 +8,12 @@ const CHUNK = 500;
 const EXAMINED = 2000;
 const SESSIONS_PER_TURN = 200;
 
+// With no list, the look-up is left out: it takes longer than reading the scan.
+const ofEntry = (column) => `CASE WHEN $hasList THEN ${entryColumn(column)} END`;
+
 const JOINED_COLUMNS = {
-  name: entryColumn('name'),
-  entryId: entryColumn('id'),
+  name: ofEntry('name'),
+  entryId: ofEntry('id'),
   sessionName: '(SELECT name FROM sessions WHERE id = sessionId)',
 };
 
@@ -56,7 +59,10 @@ export function createBatchStore({ enqueue }) {
     const sorted = Float64Array.from(seqs).sort();
     for (let done = 0; done < sorted.length;) {
       const chunk = Array.from(sorted.subarray(done, done + CHUNK));
-      const rows = await select(columns, `seq ${IN_IDS}`, { ids: JSON.stringify(chunk) });
+      const rows = await select(columns, `seq ${IN_IDS}`, {
+        ids: JSON.stringify(chunk),
+        hasList: true,
+      });
       done += chunk.length;
       if (rows.length > 0) await onChunk(rows, { done, total: sorted.length });
     }
@@ -65,18 +71,19 @@ export function createBatchStore({ enqueue }) {
   // Stops at the scans that there were at the start, so that it ends while scanning goes on.
   async function readSessions(scope, columns, onChunk) {
     const wanted = new Set();
-    let [after, last, done, total] = [Infinity, 0, 0, 0];
-    for (const { id, firstSeq, lastSeq, count } of await sessionsOf(scope)) {
+    let [after, last, done, total, hasList] = [Infinity, 0, 0, 0, false];
+    for (const { id, firstSeq, lastSeq, count, listId } of await sessionsOf(scope)) {
       wanted.add(id);
       after = Math.min(after, firstSeq - 1);
       last = Math.max(last, lastSeq);
       total += count;
+      hasList ||= listId !== null;
     }
 
     async function readUpTo(upTo, inScope, values) {
       while (after < upTo) {
         const where = `seq > $after AND seq <= $upTo AND ${inScope}`;
-        const rows = await select(columns, where, { ...values, after, upTo });
+        const rows = await select(columns, where, { ...values, after, upTo, hasList });
         after = rows.length === CHUNK ? rows.at(-1).seq : upTo;
         done += rows.length;
         if (rows.length > 0) await onChunk(rows, { done, total });

@@ -24,6 +24,12 @@ const END_OF_STRETCH = `
   SELECT max(id) AS upTo FROM
     (SELECT id FROM entries WHERE listId = $listId AND id > $after ORDER BY id LIMIT ${EXAMINED})`;
 
+const UNLISTED = `
+  SELECT count(*) AS lines, max(text) AS upTo,
+    json_group_array(json_array(text, items)) FILTER (WHERE entryId IS NULL) AS unlisted
+  FROM (SELECT text, items, entryId FROM totals WHERE sessionId = $id AND text > $after
+    ORDER BY text LIMIT ${EXAMINED})`;
+
 export function createListTotalsStore({ enqueue }) {
   const all = (sql, values) => enqueue((db) => db.all(sql, values));
 
@@ -53,17 +59,11 @@ export function createListTotalsStore({ enqueue }) {
         },
       );
       for (const { id } of sessions) {
-        for (let after = ''; after !== undefined;) {
+        for (let part = { upTo: '', lines: EXAMINED }; part.lines === EXAMINED;) {
           stopIfAborted(signal);
-          const rows = await all(
-            `SELECT text, items, entryId FROM totals WHERE sessionId = $id AND text > $after
-            ORDER BY text LIMIT ${EXAMINED}`,
-            { id, after },
-          );
-          for (const { text, items, entryId } of rows) {
-            if (entryId === null) totals.set(text, (totals.get(text) ?? 0) + items);
-          }
-          after = rows[EXAMINED - 1]?.text;
+          [part] = await all(UNLISTED, { id, after: part.upTo });
+          for (const [text, items] of JSON.parse(part.unlisted))
+            totals.set(text, (totals.get(text) ?? 0) + items);
         }
       }
       return totals;

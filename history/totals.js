@@ -3,7 +3,9 @@ import { TYPED } from '../constants/formats';
 import { sleep } from '../utils/async';
 import { stopIfAborted } from '../utils/errors';
 
-const COLUMNS = ['format', 'text', 'quantity', 'scannedAt', 'sessionId', 'note', 'name', 'entryId'];
+const COLUMNS = ['format', 'text', 'quantity', 'scannedAt', 'name', 'entryId'];
+const DETAILED_COLUMNS = [...COLUMNS, 'sessionId', 'note'];
+const MAPS = 61;
 const LINES_PER_TURN = 20000;
 const ENTRIES_PER_READ = 500;
 
@@ -20,6 +22,23 @@ function addScan(line, scan, detailed) {
   line.bySession ??= {};
   line.bySession[scan.sessionId] = (line.bySession[scan.sessionId] ?? 0) + scan.quantity;
   if (scan.note) (line.notes ??= new Set()).add(scan.note);
+}
+
+/** A Map that grows copies itself in one block, so the lines are spread over several small ones. */
+function createLines() {
+  const maps = Array.from({ length: MAPS }, () => new Map());
+  const inOrder = [];
+
+  function lineOf(text) {
+    const sample = (share) => text.charCodeAt((text.length - 1) * share) || 0;
+    const map = maps[(sample(1) * 100 + sample(0.75) * 10 + sample(0.5)) % MAPS];
+    if (!map.has(text)) {
+      inOrder.push({ text, name: null, ...NEVER_SCANNED });
+      map.set(text, inOrder.at(-1));
+    }
+    return map.get(text);
+  }
+  return { inOrder, lineOf };
 }
 
 // By buckets and with pauses: one sort of many lines would block JavaScript.
@@ -52,15 +71,12 @@ export async function totalsOf(store, scope, { detailed, onProgress, signal } = 
     after = page.next;
   }
 
-  const others = new Map();
-  await store.batches.read(scope, COLUMNS, (scans, progress) => {
+  const others = createLines();
+  await store.batches.read(scope, detailed ? DETAILED_COLUMNS : COLUMNS, (scans, progress) => {
     stopIfAborted(signal);
-    for (const scan of scans) {
-      let line = listed.get(scan.entryId) ?? others.get(scan.text);
-      if (!line) others.set(scan.text, (line = { text: scan.text, name: null, ...NEVER_SCANNED }));
-      addScan(line, scan, detailed);
-    }
+    for (const scan of scans)
+      addScan(listed.get(scan.entryId) ?? others.lineOf(scan.text), scan, detailed);
     onProgress?.(progress);
   });
-  return Array.from(listed.values()).concat(await largestFirst(others.values()));
+  return Array.from(listed.values()).concat(await largestFirst(others.inOrder));
 }

@@ -3,7 +3,8 @@ import { totalsOf } from './totals';
 import { createPacer } from '../utils/pacer';
 import { hasTerms, searchTerms } from '../utils/searchKey';
 
-const LINES_PER_PAUSE = 200;
+// Few, since a line can be thousands of characters long.
+const LINES_PER_PAUSE = 25;
 
 async function matching(lines, query, signal) {
   const terms = searchTerms(query);
