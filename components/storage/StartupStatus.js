@@ -1,5 +1,6 @@
 // What shows in place of the screens while history is being opened, or will not open.
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import JobProgress from './JobProgress';
@@ -19,6 +20,7 @@ import Page from '../ui/Page';
 function Failure({ error, job }) {
   const dialog = useStore(usePrompts().state, ({ dialogs }) => dialogs.at(-1));
   const erase = useEraseHistory();
+  const { top: paddingTop, bottom: paddingBottom } = useSafeAreaInsets();
   const damaged = isDamage(error);
   const cause = explain(error);
   useAndroidBack(Boolean(dialog), dialog?.close);
@@ -26,7 +28,7 @@ function Failure({ error, job }) {
   return (
     <Page>
       <View style={styles.fill} aria-hidden={Boolean(dialog)} inert={Boolean(dialog)}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}>
           <EmptyState
             icon="alert-circle-outline"
             title={t('startup.failed')}
