@@ -1,5 +1,5 @@
 // Finding scans by their current text, in short turns of the queue.
-import { entryIdSql } from './matching';
+import { entryIdSql, IS_PLAIN_RETAIL_CODE } from './matching';
 import { holdsTerms } from './searching';
 import { stopIfAborted } from '../utils/errors';
 import { matchKeys } from '../utils/matchKeys';
@@ -20,8 +20,14 @@ const COUNT_WITH_TEXT = `
   SELECT count(*) AS count, min(seq) AS before FROM (SELECT seq FROM scans
     WHERE matchKey = $matchKey AND text = $text AND seq < $before ORDER BY seq DESC LIMIT ${EXAMINED})`;
 
-const textsWithKey = (key) =>
-  ['min', 'max'].map((end) => `(SELECT ${end}(text) FROM scans WHERE matchKey = ${key})`);
+// The first and the last text of each kind are enough to tell one candidate from several.
+const ALIKE_TEXTS = [
+  'matchKey = $matchKey',
+  'matchKey = $retailKey',
+  `retailKey = $matchKey AND ${IS_PLAIN_RETAIL_CODE}`,
+].flatMap((where) =>
+  ['min', 'max'].map((end) => `(SELECT ${end}(text) FROM scans WHERE ${where})`),
+);
 
 const KNOWN_TEXTS = `
   SELECT EXISTS (SELECT 1 FROM scans WHERE matchKey = $matchKey AND text = $text) AS scanned,
@@ -31,7 +37,7 @@ const KNOWN_TEXTS = `
       matchKey: '$matchKey',
       retailKey: '$retailKey',
     })}) AS listed,
-    json_array(${['$matchKey', '$retailKey'].flatMap(textsWithKey).join()}) AS alike`;
+    json_array(${ALIKE_TEXTS.join()}) AS alike`;
 
 const RECENT_MATCHES = `
   SELECT seq, text, format FROM scans

@@ -78,17 +78,16 @@ export function createListStore({
           listId,
           at,
         });
-        await setListInUse(db, listId, at);
+        await setListInUse(db, listId);
       }, onProgress),
 
     /** Puts an ended session under a list, or under none. */
-    assign: (sessionId, listId, at, onProgress) =>
+    assign: (sessionId, listId, onProgress) =>
       change(
         (db) =>
           db.run(
-            `UPDATE sessions SET listId = $listId, updatedAt = ${EDITED_AT}
-            WHERE id = $sessionId AND endedAt IS NOT NULL`,
-            { sessionId, listId, at },
+            `UPDATE sessions SET listId = $listId WHERE id = $sessionId AND endedAt IS NOT NULL`,
+            { sessionId, listId },
           ),
         onProgress,
       ),

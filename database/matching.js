@@ -26,3 +26,6 @@ export const entryIdOfRow = (row) =>
 export const entryColumn = (column) => `
   (SELECT entries.${column} FROM totals JOIN entries ON entries.id = totals.entryId
     WHERE totals.sessionId = scans.sessionId AND totals.text = scans.text)`;
+
+/** SQL for a UPC-E, or a GS1 code that holds its retail number and no lot or serial. */
+export const IS_PLAIN_RETAIL_CODE = 'retailKey IS NOT NULL AND length(text) <= 16';

@@ -1,7 +1,8 @@
 // The steps of importing an archive. Each is one short turn of the queue, and deletes nothing.
 import { ROWS_PER_STEP } from './chores';
 import { outranks } from './mergeRules';
-import { addScans, IN_IDS, OWN_LIST, planScans } from './mergeScans';
+import { addScans, IN_IDS, listUsedHere, OWN_LIST, planScans } from './mergeScans';
+import { writePhoto } from './scans';
 import { bestEffort } from '../utils/bestEffort';
 
 const CODE_COLUMNS = [
@@ -22,6 +23,11 @@ const PUT_CODE = `
   INSERT INTO createdCodes (${CODE_COLUMNS.join()}) VALUES (${CODE_COLUMNS.map((name) => `$${name}`).join()})
   ON CONFLICT (id) DO UPDATE SET ${CODE_COLUMNS.map((name) => `${name} = $${name}`).join()}`;
 
+const COUNT_UNLISTED = `
+  SELECT count(*) AS count FROM json_each($pairs)
+  WHERE (SELECT listId FROM sessions WHERE id = value ->> 0) IS NULL
+    AND ${listUsedHere('value ->> 1')} IS NULL`;
+
 const storedCode = (code) => ({ ...code, fields: JSON.stringify(code.fields) });
 
 /** A session that is open here stays open, and one with a list here keeps it. */
@@ -33,7 +39,7 @@ async function updateSession(db, theirs) {
   if (ours.endedAt === null) return;
   if (theirs.endedAt > ours.endedAt)
     await db.run('UPDATE sessions SET endedAt = $endedAt WHERE id = $id', theirs);
-  if (theirs.listId && !ours.listId && theirs.updatedAt >= ours.updatedAt)
+  if (theirs.listId && !ours.listId)
     await db.run(`UPDATE sessions SET listId = ${OWN_LIST} WHERE id = $id`, theirs);
 }
 
@@ -46,13 +52,13 @@ export function createMergeStore({ enqueue, notify, commitSteps, chores }) {
 
     plan: (scans) => enqueue((db) => planScans(db, scans)),
 
-    /** How many of these sessions are not here, or are under no list here. */
-    async countUnlisted(sessionIds) {
-      let count = sessionIds.length;
-      for (let start = 0; start < sessionIds.length; start += ROWS_PER_STEP) {
-        const ids = JSON.stringify(sessionIds.slice(start, start + ROWS_PER_STEP));
-        const sql = `SELECT count(listId) AS listed FROM sessions WHERE id ${IN_IDS}`;
-        count -= (await enqueue((db) => db.first(sql, { ids }))).listed;
+    /** How many of an archive's sessions are under no list here, and name none that was used here. */
+    async countUnlisted(sessions) {
+      let count = 0;
+      for (let start = 0; start < sessions.length; start += ROWS_PER_STEP) {
+        const some = sessions.slice(start, start + ROWS_PER_STEP);
+        const pairs = JSON.stringify(some.map(({ id, listId }) => [id, listId]));
+        count += (await enqueue((db) => db.first(COUNT_UNLISTED, { pairs }))).count;
       }
       return count;
     },
@@ -112,8 +118,7 @@ export function createMergeStore({ enqueue, notify, commitSteps, chores }) {
       step(async (db) => {
         const leftOver = [];
         for (const photo of photos) {
-          const sql = 'UPDATE scans SET thumbnailPath = $path WHERE id = $id';
-          if ((await db.run(sql, photo)).changes === 0) leftOver.push(photo.path);
+          if (!(await writePhoto(db, photo))) leftOver.push(photo.path);
         }
         // The photo of a scan that is brought back may still be waiting for removal.
         const ids = JSON.stringify(photos.map((photo) => photo.path));

@@ -1,7 +1,7 @@
 // Merging an archive's scans by id, with the sessions that they need.
 import { outranks } from './mergeRules';
 import { insertScans } from './scanRows';
-import { writeEdit } from './scans';
+import { writeEdit, writePlace } from './scans';
 
 export const IN_IDS = 'IN (SELECT value FROM json_each($ids))';
 
@@ -18,10 +18,14 @@ const readyList = (id) => `(SELECT id FROM lists WHERE id = ${id} AND ready)`;
 /** SQL for the list that an archive's session names, if it is here. */
 export const OWN_LIST = readyList('$listId');
 
+/** SQL for a list's id, if this phone has scanned under it, as it has under yesterday's. */
+export const listUsedHere = (id) =>
+  `(SELECT listId FROM sessions AS used WHERE used.listId = ${id} AND openOrder > 0 LIMIT 1)`;
+
 // A session that is here keeps the list that it has here.
 const ADD_SESSION = `
   INSERT INTO sessions (id, name, listId, startedAt, endedAt, updatedAt)
-  VALUES ($id, $name, coalesce(${readyList('$under')}, ${OWN_LIST}), $startedAt, $endedAt, $updatedAt)
+  VALUES ($id, $name, coalesce(${listUsedHere('$listId')}, ${readyList('$under')}, ${OWN_LIST}), $startedAt, $endedAt, $updatedAt)
   ON CONFLICT (id) DO UPDATE SET listId = excluded.listId
     WHERE listId IS NULL AND endedAt IS NOT NULL AND $under IS NOT NULL`;
 
@@ -74,13 +78,7 @@ async function takeChanges(db, { edited, placed }) {
     // After a tie, too, both copies must end with the same time.
     await db.run('UPDATE scans SET updatedAt = $updatedAt WHERE id = $id', scan);
   }
-  for (const scan of placed) {
-    await db.run(
-      `UPDATE scans SET locationStatus = $locationStatus, latitude = $latitude,
-        longitude = $longitude, accuracyM = $accuracyM WHERE id = $id`,
-      scan,
-    );
-  }
+  for (const scan of placed) await writePlace(db, scan);
 }
 
 /**

@@ -6,12 +6,14 @@ import { FORMAT_NAMES, TYPED } from '../constants/formats';
 
 const LATEST_WITH_TEXT = 'SELECT max(seq) FROM scans WHERE matchKey = $matchKey AND text = $text';
 
+const latestTyped = (key) => `coalesce((SELECT max(seq) FROM scans INDEXED BY typedScans
+  WHERE format = '${TYPED}' AND matchKey = ${key}), 0)`;
+
 // A typed code is a repeat of a scan in any format, and the other way round.
 const EARLIER = {
   scanned: `max(
     coalesce((SELECT max(seq) FROM scans WHERE code = $text AND format = $format), 0),
-    coalesce((SELECT max(seq) FROM scans INDEXED BY typedScans
-      WHERE format = '${TYPED}' AND matchKey = $matchKey), 0))`,
+    ${latestTyped('$matchKey')}, ${latestTyped('$retailKey')})`,
   typed: `max(
     coalesce((${LATEST_WITH_TEXT}), 0),
     coalesce((SELECT max((SELECT max(seq) FROM scans WHERE code = $text AND format = value))

@@ -18,6 +18,17 @@ const EDIT = `
 /** Writes a scan's `text`, `note` and `quantity`, with `at` as its `updatedAt` if that is later. */
 export const writeEdit = (db, scan, at) => db.run(EDIT, { ...scan, ...derivedColumns(scan), at });
 
+/** False if the scan is gone. */
+export const writePhoto = async (db, photo) =>
+  (await db.run('UPDATE scans SET thumbnailPath = $path WHERE id = $id', photo)).changes > 0;
+
+export const writePlace = (db, scan) =>
+  db.run(
+    `UPDATE scans SET locationStatus = $locationStatus, latitude = $latitude,
+      longitude = $longitude, accuracyM = $accuracyM WHERE id = $id`,
+    scan,
+  );
+
 export function createScanStore(access) {
   const { enqueue, write } = access;
   return {
@@ -32,21 +43,9 @@ export function createScanStore(access) {
         return { ...scan, entry: entryId && { name, expected, counted } };
       }),
 
-    /** False if the scan has been deleted meanwhile. */
-    attachThumbnail: (id, path) =>
-      write('scans', async (db) => {
-        const sql = 'UPDATE scans SET thumbnailPath = $path WHERE id = $id';
-        return (await db.run(sql, { id, path })).changes > 0;
-      }),
+    attachThumbnail: (id, path) => write('scans', (db) => writePhoto(db, { id, path })),
 
-    attachPlace: (id, place) =>
-      write('scans', (db) =>
-        db.run(
-          `UPDATE scans SET locationStatus = $locationStatus, latitude = $latitude,
-            longitude = $longitude, accuracyM = $accuracyM WHERE id = $id`,
-          { ...place, id },
-        ),
-      ),
+    attachPlace: (id, place) => write('scans', (db) => writePlace(db, { ...place, id })),
 
     /**
      * Changes any of `text`, `note` and `quantity`. `change` may be a function of the stored scan.

@@ -1,5 +1,5 @@
 // Format version 2. Triggers keep every count in the transaction that changes it.
-import { entryIdOfRow } from './matching';
+import { entryIdOfRow, IS_PLAIN_RETAIL_CODE } from './matching';
 
 const TABLES = `
   -- A list is hidden until it is ready, and again while it is being deleted.
@@ -32,8 +32,8 @@ const TABLES = `
   CREATE UNIQUE INDEX entriesByKey ON entries (listId, matchKey, code);
 
   -- A session exists only while it has scans, so it is inserted in one transaction with its first.
-  -- updatedAt is when it was last renamed or put under a list. openOrder rises each time that one
-  -- is opened on this phone. previousEnd is its end before Continue, kept until its next scan.
+  -- updatedAt is when it was last renamed. openOrder rises each time that one is opened on this
+  -- phone. previousEnd is its end before Continue, kept until its next scan.
   CREATE TABLE sessions (
     id TEXT PRIMARY KEY NOT NULL,
     name TEXT,
@@ -82,6 +82,7 @@ const TABLES = `
   CREATE INDEX scansBySession ON scans (sessionId);
   CREATE INDEX scansByCode ON scans (code, format);
   CREATE INDEX scansByText ON scans (matchKey, text);
+  CREATE INDEX plainRetailScans ON scans (retailKey, text) WHERE ${IS_PLAIN_RETAIL_CODE};
   CREATE INDEX typedScans ON scans (matchKey) WHERE format = 'typed';
 
   -- The items of each current text in a session, and the list entry that they count towards.

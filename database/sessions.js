@@ -1,6 +1,6 @@
 // Opening, ending and naming sessions. Their counts are kept by the schema's triggers.
 import { bestEffort } from '../utils/bestEffort';
-import { storable } from '../utils/text';
+import { storable, trimInvisible } from '../utils/text';
 
 /** With no `at`, a session ends at its last scan. One continued to no effect keeps its old end. */
 export const END_OPEN_SESSION = `
@@ -16,13 +16,13 @@ export const EDITED_AT = 'max($at, updatedAt + 1)';
 const SUMMARY = 'SELECT id, name, listId, startedAt, endedAt, count, items FROM sessions';
 
 /** Puts a list in use, or none. The open session joins it if it has no list. */
-export async function setListInUse(db, listId, at) {
+export async function setListInUse(db, listId) {
   await db.run('UPDATE lists SET inUse = 0 WHERE inUse = 1');
   await db.run('UPDATE lists SET inUse = 1 WHERE id = $listId', { listId });
   await db.run(
-    `UPDATE sessions SET listId = $listId, updatedAt = ${EDITED_AT}
+    `UPDATE sessions SET listId = $listId
     WHERE endedAt IS NULL AND listId IS NULL AND $listId IS NOT NULL`,
-    { listId, at },
+    { listId },
   );
 }
 
@@ -83,7 +83,7 @@ export function createSessionStore({ enqueue, write, chores }) {
             WHERE id = $id`,
             { id },
           );
-          await setListInUse(db, session.listId, at);
+          await setListInUse(db, session.listId);
         });
       });
       await chores.finish();
@@ -95,7 +95,7 @@ export function createSessionStore({ enqueue, write, chores }) {
         db.run(`UPDATE sessions SET name = $name, updatedAt = ${EDITED_AT} WHERE id = $id`, {
           id,
           at,
-          name: storable(name).trim() || null,
+          name: trimInvisible(storable(name)) || null,
         }),
       ),
   };

@@ -51,7 +51,12 @@ export function createExporter({ store, history, files, settings, clock }) {
     const list = scope.listId && (await store.lists.get(scope.listId));
     const names = new Set(scope.sessionIds ? sessions.map((session) => session.name) : []);
     const name = list?.name ?? (names.size === 1 ? [...names][0] : null);
-    return { name, sessions, scans: scope.seqs?.length ?? sumOf(sessions, 'count') };
+    return {
+      name,
+      sessions,
+      items: sumOf(sessions, 'items'),
+      scans: scope.seqs?.length ?? sumOf(sessions, 'count'),
+    };
   }
 
   async function startJob(kind, scope, options) {
@@ -70,8 +75,8 @@ export function createExporter({ store, history, files, settings, clock }) {
     read: (onRecords) => store.batches.read(scope, fieldsOf(columns), onRecords),
   });
 
-  async function hasQuantities(scope, { sessions, scans, pace }) {
-    if (!scope.seqs) return sumOf(sessions, 'items') > scans;
+  async function hasQuantities(scope, { items, scans, pace }) {
+    if (!scope.seqs) return items > scans;
     let found = false;
     await store.batches.read(scope, ['quantity'], (rows) => {
       found ||= rows.some((row) => row.quantity > 1);

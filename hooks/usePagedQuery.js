@@ -6,7 +6,7 @@ import { useEffect, useState } from 'react';
 import { useCore } from '../contexts/CoreContext';
 
 /** `readPage(core, cursor, signal)` gives a page whose `next` is the following cursor, or null. */
-export function usePagedQuery(key, readPage) {
+export function usePagedQuery(key, readPage, options) {
   const core = useCore();
   const focused = useIsFocused();
   const [atEnd, setAtEnd] = useState(false);
@@ -18,6 +18,7 @@ export function usePagedQuery(key, readPage) {
     getNextPageParam: (page) => page.next,
     placeholderData: keepPreviousData,
     enabled: focused,
+    ...options,
   });
 
   // Asking for a page during a refresh would cancel the refresh, so the request is made after it.

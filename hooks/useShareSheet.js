@@ -74,7 +74,7 @@ export function useShareSheet() {
       const described = await exporter.describe(scope);
       const choice = await openMenu({
         title: t('share.title', { name: titleOf(described) }),
-        message: scanCount(described.scans),
+        message: scanCount(described.scans, described.items),
         items: Object.keys(CHOICES).map(itemOf),
       });
       if (choice) await exportAs(choice, scope);

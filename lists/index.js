@@ -62,7 +62,6 @@ export function createLists({ store, clock, newId }) {
     remove: (id, work) => store.lists.remove(id, clock.wall(), work?.onProgress),
 
     /** Puts an ended session under a list, or under none for null. */
-    assign: (sessionId, listId, work) =>
-      store.lists.assign(sessionId, listId, clock.wall(), work?.onProgress),
+    assign: (sessionId, listId, work) => store.lists.assign(sessionId, listId, work?.onProgress),
   };
 }

@@ -51,7 +51,8 @@ export async function startScanner({ store, settings, devices, history, clock, n
       session,
       lastScan: scan,
       lastWarning: isWarning(scan.outcome) ? scan : lastWarning,
-      list: scan.entry?.counted === 1 ? { ...list, found: list.found + 1 } : list,
+      // If the list in use has only just changed, the refresh that is queued brings it.
+      list: list && scan.entry?.counted === 1 ? { ...list, found: list.found + 1 } : list,
     }));
     if (locating) followLocating(scan.id, locating);
     // A toast that holds its place may be of the same code, whose total has just changed.
@@ -62,6 +63,9 @@ export async function startScanner({ store, settings, devices, history, clock, n
     devices.signal(scan.outcome, current);
     return scan;
   }
+
+  /** A text that was picked from the list or history, and so needs no cleaning. */
+  const recordChosen = (rawText) => record({ format: TYPED, rawText });
 
   function pauseForFailure(error) {
     const unsaved = (state.getState().failure?.unsaved ?? 0) + 1;
@@ -87,10 +91,12 @@ export async function startScanner({ store, settings, devices, history, clock, n
   // All reads are queued together, so that no save can come between them.
   function refresh() {
     const summary = store.sessions.summary();
-    const toasts = toast.scans().map(async ({ id }) => {
+    const toasts = toast.scans().map(async ({ id, outcome }) => {
       const [{ session }, scan] = await Promise.all([summary, store.scans.get(id)]);
-      if (scan && scan.sessionId === session?.id) toast.update(id, scan);
-      else toast.remove(id);
+      if (!scan || scan.sessionId !== session?.id) toast.remove(id);
+      else if (outcome === 'notOnList' && scan.entry)
+        toast.update(id, { ...scan, outcome: 'saved' });
+      else toast.update(id, scan);
     });
     return Promise.all([summary.then(state.setState), ...toasts]);
   }
@@ -115,14 +121,13 @@ export async function startScanner({ store, settings, devices, history, clock, n
       watcher.setCamera(camera);
     },
 
-    /**
-     * Records a typed code, and throws if that fails. With `queryDoubt`, a retail number with a
-     * wrong check digit is not recorded, and the result is null.
-     */
-    async typeCode(typed, { queryDoubt } = {}) {
-      const { text, doubtful } = await resolveTypedCode(store, typed);
-      return doubtful && queryDoubt ? null : record({ format: TYPED, rawText: text });
+    /** Throws if the write fails. Resolves to null if `isSure(doubt)` is asked, and declines. */
+    async typeCode(typed, isSure = () => true) {
+      const { text, doubt } = await resolveTypedCode(store, typed, state.getState().list?.id);
+      return doubt && !(await isSure(doubt)) ? null : recordChosen(text);
     },
+
+    recordChosen,
 
     /** Puts a scan of the open session back on the quiet strip, so that Add one acts on it. */
     async recall(scanId) {

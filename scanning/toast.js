@@ -2,22 +2,29 @@
 import { isWarning } from './duplicates';
 import { TOAST } from '../constants/durations';
 
+// Few, so that after a sheet of repeats the toast soon catches up with the camera.
+const WARNINGS_KEPT = 2;
+
 /** Keeps `toast` (a scan, or null) and `toastFresh` in the scanner's `state`. */
 export function createToast(state) {
-  // While the toast holds its place: the latest warning, and the latest scan after it.
+  // While the toast holds its place: the latest few warnings, and the latest scan after them.
   let waiting = [];
-  let holdTimer = null;
+  const holds = new Set();
   let freshTimer = null;
   const shown = () => state.getState().toast;
 
+  // Holds can overlap, and the last to run out releases the toast.
   function hold(milliseconds) {
-    clearTimeout(holdTimer);
-    holdTimer = setTimeout(release, milliseconds);
+    const timer = setTimeout(() => {
+      holds.delete(timer);
+      if (holds.size === 0) release();
+    }, milliseconds);
+    holds.add(timer);
   }
 
   function release() {
-    clearTimeout(holdTimer);
-    holdTimer = null;
+    holds.forEach((timer) => clearTimeout(timer));
+    holds.clear();
     if (waiting.length > 0) display(waiting.shift());
   }
 
@@ -37,20 +44,22 @@ export function createToast(state) {
     scans: () => [shown(), ...waiting].filter(Boolean),
 
     show(scan) {
-      if (holdTimer === null) display(scan);
-      else if (isWarning(scan.outcome)) waiting = [scan];
-      else waiting = [...waiting.filter(({ outcome }) => isWarning(outcome)), scan];
+      if (holds.size === 0) display(scan);
+      else {
+        const warnings = waiting.filter(({ outcome }) => isWarning(outcome));
+        waiting = [...warnings.slice(-WARNINGS_KEPT), scan];
+      }
     },
 
     /** Keeps a scan under the finger for the next tap, even if another replaced it during the press. */
     keep(scan) {
       const current = shown();
       if (current && current.id !== scan.id) {
-        if (holdTimer !== null && isWarning(current.outcome)) return;
+        if (holds.size > 0 && isWarning(current.outcome)) return;
         waiting = [current, ...waiting];
         state.setState({ toast: scan });
       }
-      if (holdTimer === null || !isWarning(scan.outcome)) hold(TOAST.addOneHold);
+      hold(TOAST.addOneHold);
     },
 
     update(id, values) {

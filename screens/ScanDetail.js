@@ -24,7 +24,7 @@ import { useRouteId } from '../hooks/useRouteId';
 import { t } from '../locales';
 import { isBinaryText } from '../utils/binary';
 import { formatLabel } from '../utils/formatInfo';
-import { scanCount } from '../utils/sessionText';
+import { scansInWords } from '../utils/sessionText';
 
 function Detail({ scan, session, others, earlierDeleted }) {
   const notices = [

@@ -1,9 +1,10 @@
 // The form in which text is searched. It is stored with each scan, so a change needs a migration.
 import { asciiDigits } from './digits';
-import { asScanned } from './retailNumbers';
 import { onOneLine, storable } from './text';
 
 const PLAIN_ASCII = /^[ -~]*$/;
+// A UPC-A is stored without its EAN's leading 0, and a spreadsheet drops all of them.
+const LOST_ZEROS = /^0+(?=\d{9})/;
 const ACCENT = /(?=\p{Mn})\p{Diacritic}/gu;
 // Letters whose accent Unicode does not decompose, and the quotes that phone keyboards curl.
 const LOOKALIKES = { Ø: 'O', Ł: 'L', Đ: 'D', Ħ: 'H', '‘': "'", '’': "'", '“': '"', '”': '"' };
@@ -24,7 +25,7 @@ export function searchKey(text) {
 export function searchTerms(query) {
   const key = searchKey(query.trim());
   let printed = key;
-  if (/^\d[\d -]*$/.test(key)) printed = asScanned(key.replace(/[ -]/g, ''));
+  if (/^\d[\d -]*$/.test(key)) printed = key.replace(/[ -]/g, '').replace(LOST_ZEROS, '');
   else if (/^\(\d{2,4}\)/.test(key)) printed = key.replace(/[() ]/g, '');
   return { key, printed: printed === key ? null : printed };
 }

@@ -15,13 +15,16 @@ export function sessionSpan({ name, startedAt, endedAt }, withDay = Boolean(name
 export const itemCount = (count) => t('common.items', { count });
 
 /** Scans, and their items where the two differ. */
-export function scanCount(count, items = count) {
+export function scanCount(count, items = count, key = 'common.scansAndItems') {
   const scans = t('common.scans', { count });
-  return items === count ? scans : t('common.scansAndItems', { scans, items: itemCount(items) });
+  return items === count ? scans : t(key, { scans, items: itemCount(items) });
 }
 
+/** The same, to stand in a sentence. */
+export const scansInWords = (count, items) => scanCount(count, items, 'common.scansWithItems');
+
 export const historySize = ({ scans, items, sessions }) => ({
-  scans: scanCount(scans, items),
+  scans: scansInWords(scans, items),
   sessions: t('common.sessions', { count: sessions }),
 });
 

@@ -5,7 +5,7 @@ import { usePrompts } from '../../contexts/PromptContext';
 import { useDeleteScans } from '../../hooks/useDeleteScans';
 import { useShareCsv } from '../../hooks/useShareSheet';
 import { t } from '../../locales';
-import { scanCount } from '../../utils/sessionText';
+import { scansInWords } from '../../utils/sessionText';
 import { totalsRoute } from '../totals/totalsRoute';
 import BottomBar from '../ui/BottomBar';
 import Button from '../ui/Button';
@@ -19,7 +19,7 @@ export default function SelectionBar({ selection }) {
 
   async function remove() {
     const sure = await confirm({
-      title: t('history.deleteTitle', { scans: scanCount(count, items) }),
+      title: t('history.deleteTitle', { scans: scansInWords(count, items) }),
       message: t('history.deleteMessage'),
     });
     if (sure && (await deleteScans({ seqs: selection.seqs() }))) selection.stop();

@@ -4,13 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMatchCount } from './useHistoryList';
 import { SPACE } from '../../constants/metrics';
 import { t } from '../../locales';
-import {
-  itemCount,
-  joinFacts,
-  scanCount,
-  sessionSpan,
-  sessionTitle,
-} from '../../utils/sessionText';
+import { joinFacts, scanCount, sessionSpan, sessionTitle } from '../../utils/sessionText';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import Checkmark from '../ui/Checkmark';
@@ -33,8 +27,7 @@ export default function SessionHeader({
   const size = matches
     ? t('session.matches', { matches, scans: scanCount(session.count) })
     : joinFacts(
-        scanCount(session.count),
-        session.items !== session.count && itemCount(session.items),
+        scanCount(session.count, session.items),
         session.duplicates > 0 && t('session.duplicates', { count: session.duplicates }),
       );
 

@@ -7,7 +7,13 @@ import { useDeleteScans } from '../../hooks/useDeleteScans';
 import { useRenameSession } from '../../hooks/useRenameSession';
 import { useShareSheet } from '../../hooks/useShareSheet';
 import { t } from '../../locales';
-import { joinFacts, scanCount, sessionSpan, sessionTitle } from '../../utils/sessionText';
+import {
+  joinFacts,
+  scanCount,
+  scansInWords,
+  sessionSpan,
+  sessionTitle,
+} from '../../utils/sessionText';
 import { usePutUnderList } from '../lists/usePutUnderList';
 import { totalsRoute } from '../totals/totalsRoute';
 
@@ -28,7 +34,7 @@ export function useSessionMenu(hasLists) {
   async function remove(session) {
     const sure = await confirm({
       title: t('session.deleteTitle', { title: sessionTitle(session) }),
-      message: t('session.deleteMessage', { scans: scanCount(session.count, session.items) }),
+      message: t('session.deleteMessage', { scans: scansInWords(session.count, session.items) }),
     });
     if (sure) deleteScans({ sessionId: session.id });
   }

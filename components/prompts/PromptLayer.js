@@ -37,9 +37,9 @@ export default function PromptLayer({ children }) {
 
   useAndroidBack(covered, dialogs.at(-1)?.close);
 
-  // On Scan, the toast has the bottom of the screen.
+  // The toast on Scan, and any sheet, has the bottom of the screen.
   const snackbarPlace =
-    pathname === '/'
+    pathname === '/' || dialogs.length > 0
       ? { top: insets.top + TARGET + SPACE.xl }
       : { bottom: insets.bottom + TAB_BAR_HEIGHT + SPACE.md };
 

@@ -9,7 +9,6 @@ import { SPACE } from '../../constants/metrics';
 import { TEXT_SCALE } from '../../constants/typography';
 import { useScannerState } from '../../contexts/CoreContext';
 import { t } from '../../locales';
-import { isWarning } from '../../scanning/duplicates';
 import { formatLabel } from '../../utils/formatInfo';
 import { joinFacts } from '../../utils/sessionText';
 import { timeAgo } from '../../utils/times';
@@ -38,12 +37,14 @@ const Label = (props) => <AppText maxFontSizeMultiplier={TEXT_SCALE.overCamera} 
 export default function ToastSummary({ scan, fresh, look: { icon, tone, ink } }) {
   const locating = useScannerState((state) => state.locating.includes(scan.id));
   const word = t(`scan.${fresh || scan.outcome === 'counted' ? scan.outcome : 'last'}`);
+  const unlisted = useScannerState((state) => state.list !== null) && !scan.entry;
+  const warning = unlisted ? 'notOnList' : scan.outcome === 'duplicate' && 'duplicate';
   const name = scan.entry?.name;
   const text = excerpt(scan.text, MAX_LENGTH.toastText);
   const count = countOf(scan);
   const ago = fresh && scan.lastSeen && timeAgo(scan.lastSeen, scan.scannedAt);
   const details = joinFacts(
-    !fresh && isWarning(scan.outcome) && t(`scan.${scan.outcome}`),
+    !fresh && warning && t(`scan.${warning}`),
     formatLabel(scan.format),
     ago,
     scan.quantity > 1 && t('quantity.shown', scan),

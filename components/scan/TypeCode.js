@@ -1,5 +1,5 @@
 // The Type a code sheet. A tap on a suggestion records that code.
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useSuggestions } from './useSuggestions';
@@ -55,28 +55,26 @@ export default function TypeCode({ onDone }) {
   const { show } = usePrompts();
   const [typed, setTyped] = useState('');
   const [refused, setRefused] = useState(false);
-  // The number that was queried. It is asked about only once.
-  const [queried, setQueried] = useState(null);
+  // A text is queried only once.
+  const queried = useRef(null);
 
-  const record = useSubmit(async (text, queryDoubt) => {
-    if (!(await scanner.typeCode(text, { queryDoubt }))) {
-      setQueried(text);
-      const sure = await show({
-        title: t('typeCode.doubtTitle'),
-        message: t('typeCode.doubt'),
-        choices: [{ label: t('typeCode.saveAnyway'), value: true }],
-        dismissLabel: t('typeCode.correct'),
-      });
-      if (!sure) return;
-      await scanner.typeCode(text);
-    }
-    onDone();
-  });
+  function isSure(doubt) {
+    if (queried.current === typed) return true;
+    queried.current = typed;
+    return show({
+      title: t(`typeCode.doubts.${doubt}.title`),
+      message: t(`typeCode.doubts.${doubt}.message`),
+      choices: [{ label: t('typeCode.saveAnyway'), value: true }],
+      dismissLabel: t(`typeCode.doubts.${doubt}.back`),
+    });
+  }
+
+  const record = useSubmit(async (recording) => (await recording()) && onDone());
 
   const problem = textProblem(typed.trim());
   function save() {
     setRefused(Boolean(problem));
-    if (!problem) record(typed, typed !== queried);
+    if (!problem) record(() => scanner.typeCode(typed, isSure));
   }
 
   return (
@@ -99,7 +97,10 @@ export default function TypeCode({ onDone }) {
         keyboardShouldPersistTaps="handled"
         style={styles.suggestions}
       >
-        <Suggestions query={typed.trim()} onChoose={(text) => record(text, false)} />
+        <Suggestions
+          query={typed.trim()}
+          onChoose={(text) => record(() => scanner.recordChosen(text))}
+        />
       </ScrollView>
     </>
   );

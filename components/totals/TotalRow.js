@@ -44,11 +44,7 @@ function TotalRow({ line, onOpen }) {
       style={[styles.row, { backgroundColor: usePalette().card }]}
     >
       <View style={styles.texts}>
-        {name && (
-          <AppText variant="strong" numberOfLines={2}>
-            {name}
-          </AppText>
-        )}
+        {name && <AppText variant="strong">{name}</AppText>}
         <CodeText text={text} {...(name && { variant: 'caption', tone: 'muted' })} />
         <Row wrap style={styles.badges}>
           <Badge {...badge} />

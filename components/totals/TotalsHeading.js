@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/metrics';
 import { useRenameSession } from '../../hooks/useRenameSession';
 import { t } from '../../locales';
-import { itemCount, joinFacts, scanCount, sessionTitle } from '../../utils/sessionText';
+import { joinFacts, scanCount, sessionTitle } from '../../utils/sessionText';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import ProgressBar from '../ui/ProgressBar';
@@ -36,8 +36,7 @@ export default function TotalsHeading({ list, sessions, codes }) {
           list
             ? t('totals.progress', list)
             : codes !== undefined && t('session.codes', { count: codes }),
-          scanCount(count),
-          items !== count && itemCount(items),
+          scanCount(count, items),
           list && sessions.length > 1 && sessionCount,
         )}
       </AppText>

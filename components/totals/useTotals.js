@@ -17,6 +17,8 @@ export function useTotalsLines(scope, { query, filter }) {
   const { pages, ...rest } = usePagedQuery(
     ['totals', scope, query, filter],
     ({ store }, cursor, signal) => totalsPage(store, scope, { query, filter, cursor, signal }),
+    // Comparing every line with the last result would block JavaScript.
+    { structuralSharing: false },
   );
   const data = useMemo(() => pages && [].concat(...pages.map((page) => page.lines)), [pages]);
   return { ...rest, data };

@@ -123,7 +123,7 @@ export async function checkArchive({ store, isSoundCode }, file, pace) {
   await store.chores.finish();
   const { counts, gaining } = await compareScans(store, read, { sessions, advance });
   const { list } = await store.sessions.summary();
-  const joining = list ? await store.merge.countUnlisted(gaining) : 0;
+  const joining = list ? await store.merge.countUnlisted(gaining.map((id) => sessions.get(id))) : 0;
   return {
     contents: { archive, files, settings, codes, lists, entries, sessions, imageBytes },
     preview: {

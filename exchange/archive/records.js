@@ -2,7 +2,6 @@
 import * as v from 'valibot';
 
 import { ID_PATTERN } from './format';
-import { FORMAT_NAMES, TYPED } from '../../constants/formats';
 import { MAX_LENGTH, MAX_PAYLOAD, MAX_QUANTITY } from '../../constants/limits';
 import { LIST } from '../../constants/listFiles';
 import { DEFAULT_SETTINGS, LATEST_TIME, parseSetting } from '../../utils/settings';
@@ -44,7 +43,8 @@ const FIELDS = {
     seq: whole(0, LAST_SEQ),
     id,
     sessionId: id,
-    format: v.picklist([...FORMAT_NAMES, TYPED]),
+    // Any name: History shows a format that it does not know, so a backup can hold one.
+    format: matching(/^\w{1,32}$/),
     scannedAt: time,
     updatedAt: time,
     isDuplicate: flag,

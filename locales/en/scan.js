@@ -49,10 +49,20 @@ export default {
     hint: 'Matches from history appear as you type.',
     listHint: 'Type a code or a name. Matches from the list and history appear here.',
     noMatch: 'No match. Save records it as typed.',
-    doubtTitle: 'Check the number',
-    doubt: 'The last digit does not fit the others, so one may be mistyped.',
+    doubts: {
+      checkDigit: {
+        title: 'Check the number',
+        message: 'The last digit does not fit the others, so one may be mistyped.',
+        back: 'Correct it',
+      },
+      name: {
+        title: 'Did you mean a name?',
+        message:
+          'This is no code on the list, but it is part of a name. Tap that name to record its code.',
+        back: 'Choose a name',
+      },
+    },
     saveAnyway: 'Save anyway',
-    correct: 'Correct it',
   },
   options: {
     title: 'Scan options',

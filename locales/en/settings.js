@@ -6,7 +6,6 @@ export default {
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
     duplicates: 'Duplicates',
     alertHint: 'Amber, with its own buzz and tone. Repeats are recorded either way.',
-    anyTimeHint: '“Any time” flags every code that is still in history.',
     scanning: 'Scanning',
     vibrate: 'Vibration',
     vibrateHint: 'A different buzz for saved, seen before, duplicate and not on list',

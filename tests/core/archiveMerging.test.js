@@ -184,6 +184,40 @@ describe('two doors, each with its own copy of a list', () => {
   });
 });
 
+test('putting a session under a list does not outrank a rename on the other phone', async () => {
+  await theirs.session('Aisle', ['A']);
+  await sendSessions(theirs, ours);
+  const [{ id }] = ours.sessions();
+  await theirs.store.sessions.rename(id, 'Aisle 3', START + HOUR);
+  await ours.list('Stock', [['A']]);
+  const [list] = await ours.store.lists.all();
+  ours.now = START + 2 * HOUR;
+  await ours.lists.assign(id, list.id);
+  await sendSessions(theirs, ours);
+  expect(ours.sessions()).toMatchObject([{ name: 'Aisle 3', listId: list.id }]);
+});
+
+test('a session whose own list was used here goes under that, and is not offered to the one in use', async () => {
+  await theirs.list('Day 1', [['A']], 1);
+  const [first] = await theirs.store.lists.all();
+  await send(theirs, ours);
+  await theirs.store.lists.use(first.id, START);
+  await theirs.session('Door', ['A']);
+  await ours.store.lists.use(first.id, START);
+  await ours.session('Other door', ['B']);
+  await ours.list('Day 2', [['A']], 1);
+  const second = (await ours.store.lists.all()).find(({ id }) => id !== first.id);
+  await ours.store.lists.use(second.id, START);
+  expect((await sendSessions(theirs, ours, { listId: second.id })).listOffer).toBeNull();
+  expect(ours.sessions()).toMatchObject([{ listId: first.id }, { listId: first.id }]);
+});
+
+test('a scan of a format that this version does not know comes back from a backup', async () => {
+  await theirs.session('Odd', [['A', { format: 'maxicode' }]]);
+  await send(theirs, ours);
+  expect(ours.contents().scans).toMatchObject([{ format: 'maxicode' }]);
+});
+
 test('a deleted list comes back with its sessions under it', async () => {
   const listId = await ours.list('Stock', [['A', 'Bolts', 2]]);
   await ours.session(null, ['A']);

@@ -93,7 +93,7 @@ test.each([
   [SCANS, { sessionId: 'no-such-session' }],
   [SCANS, { seq: 1 }],
   [SCANS, { seq: 2 ** 53 }],
-  [SCANS, { format: 'maxicode' }],
+  [SCANS, { format: '../qr' }],
   [SCANS, { quantity: 0 }],
   [SCANS, { quantity: '2' }],
   [SCANS, { text: ' ' }],

@@ -58,14 +58,24 @@ describe('the toast', () => {
     expect(rig.state()).toMatchObject({ toast: { text: 'next' }, toastFresh: false });
   });
 
-  test('a warning that comes during a hold is shown before the scans after it', async () => {
+  test('warnings that come during a hold are each shown before the scans after it', async () => {
     const rig = await startRig({ inMemory: true, settings: { duplicateAnyTime: true } });
-    await saveTexts(rig, ['used 1', 'used 2']);
+    await saveTexts(rig, ['used 1', 'used 2', 'used 3']);
     const shown = new Set();
     rig.scanner.state.subscribe(({ toast }) => toast && shown.add(toast.text));
-    for (const text of ['used 1', 'used 2', 'new 1', 'new 2']) await rig.hold(qr(text));
-    await rig.wait(5 * SECOND);
-    expect([...shown]).toEqual(['used 1', 'used 2', 'new 2']);
+    for (const text of ['used 1', 'used 2', 'new 1', 'used 3', 'new 2']) await rig.hold(qr(text));
+    await rig.wait(7 * SECOND);
+    expect([...shown]).toEqual(['used 1', 'used 2', 'used 3', 'new 2']);
+  });
+
+  test('Add one at the end of a warning still holds the toast for 1 s', async () => {
+    const rig = await startRig({ inMemory: true });
+    await saveTexts(rig, ['amber']);
+    await rig.hold(qr('amber'));
+    await rig.hold(qr('next'), 1750);
+    await rig.scanner.addOne(rig.state().toast);
+    await rig.wait(900);
+    expect(rig.state().toast).toMatchObject({ text: 'amber', quantity: 2 });
   });
 
   test('it follows an edit, and goes with its scan', async () => {
@@ -105,11 +115,11 @@ describe('a typed code', () => {
     ['978-1-86197-876-9', '9781861978769'],
     ['0 040000 001232', '040000001232'],
     ['٢٠٠١٢٣٤٥٦٧٨٩٣', A.data],
-    ['2024-0017', '2024-0017'],
+    ['2026-0002', '2026-0002'],
     ['Bay 4 top', 'Bay 4 top'],
   ])('%j is recorded as %j', async (typed, text) => {
     const rig = await startRig({ inMemory: true });
-    await rig.scanner.typeCode(typed, { queryDoubt: true });
+    await rig.scanner.typeCode(typed, () => false);
     expect(rig.scans()).toMatchObject([{ format: 'typed', text, thumbnailPath: null }]);
   });
 
@@ -120,6 +130,8 @@ describe('a typed code', () => {
     [['042', '42'], '0042', '0042'],
     [['TKT-0017'], 'TKT-001', 'TKT-001'],
     [['042100005264'], '04252614', '042100005264'],
+    [['04252614'], '042100005264', '04252614'],
+    [['010950600013435221S42'], '9506000134352', '9506000134352'],
   ])('after %j, %j takes the text %j', async (earlier, typed, text) => {
     const rig = await startRig({ inMemory: true });
     await saveTexts(rig, earlier);
@@ -128,8 +140,8 @@ describe('a typed code', () => {
 
   test('a wrong check digit is queried, unless that number was scanned before', async () => {
     const { scanner } = await startRig({ inMemory: true });
-    const type = (queryDoubt) => scanner.typeCode('2001234567890', { queryDoubt });
-    expect([await type(true), await type(false), await type(true)]).toMatchObject([null, {}, {}]);
+    const type = (answer) => scanner.typeCode('2001234567890', () => answer);
+    expect([await type(false), await type(true), await type(false)]).toMatchObject([null, {}, {}]);
   });
 
   test('it repeats a scan of any format, both ways, and a line takes the scanned format', async () => {
@@ -145,6 +157,19 @@ describe('a typed code', () => {
       'ean13',
       'typed',
     ]);
+  });
+
+  test('a typed retail number is an earlier scan of its GS1 code', async () => {
+    const rig = await startRig({ inMemory: true });
+    await rig.scanner.typeCode('9506000134352');
+    await rig.hold(qr('0109506000134352'));
+    expect(rig.signals).toEqual(['saved', 'duplicate']);
+  });
+
+  test('a chosen suggestion is recorded exactly', async () => {
+    const rig = await startRig({ inMemory: true });
+    await saveTexts(rig, ['TKT-9\n']);
+    expect(await rig.scanner.recordChosen('TKT-9\n')).toMatchObject({ text: 'TKT-9\n', total: 2 });
   });
 
   test('a failed write shows no success, and does not pause the camera', async () => {
