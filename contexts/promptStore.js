@@ -38,13 +38,17 @@ export function createPrompts() {
   const alert = (title, message, error) =>
     show({ title, message, error, dismissLabel: t('common.ok'), lasting: true });
 
-  /** Runs `work`, and tells the user under `failure` if it throws. Resolves to whether it worked. */
+  /**
+   * Runs `work`, and if it throws tells the user under `failure`: a title, or a function of the
+   * error that gives one. Resolves to whether it worked.
+   */
   async function report(failure, work) {
     try {
       await work();
       return true;
     } catch (error) {
-      if (!(error instanceof Cancelled)) alert(failure, explain(error), error);
+      if (!(error instanceof Cancelled))
+        alert(typeof failure === 'function' ? failure(error) : failure, explain(error), error);
       return false;
     }
   }

@@ -4,13 +4,13 @@ import { useRef } from 'react';
 import { usePrompts } from '../contexts/PromptContext';
 import { t } from '../locales';
 
-export function useSubmit(work) {
+export function useSubmit(work, failure = t('errors.save')) {
   const { report } = usePrompts();
   const busy = useRef(false);
   return async function submit(...values) {
     if (busy.current) return;
     busy.current = true;
-    await report(t('errors.save'), () => work(...values));
+    await report(failure, () => work(...values));
     busy.current = false;
   };
 }

@@ -76,7 +76,7 @@ export default function ScanDetail() {
             <DeleteButton
               title={t('detail.deleteTitle')}
               message={t('session.deleteMessage', {
-                scans: scanCount(1, query.data.scan.quantity),
+                scans: scansInWords(1, query.data.scan.quantity),
               })}
               remove={() => deleteScans({ seqs: [query.data.scan.seq] })}
             />

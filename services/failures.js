@@ -16,3 +16,9 @@ export function explain(error) {
   if (error instanceof UnfinishedError) return `${error.message} ${explain(error.cause)}`;
   return error instanceof UserError ? error.message : t(`errors.causes.${causeOf(error)}`);
 }
+
+/** The title for a scan that could not be saved. */
+export function saveFailureTitle(error) {
+  const cause = causeOf(error);
+  return t(`saveFailure.${cause === 'full' || cause === 'damaged' ? cause : 'other'}`);
+}

@@ -6,14 +6,9 @@ import { useCore, useScannerState } from '../../contexts/CoreContext';
 import { usePrompts } from '../../contexts/PromptContext';
 import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
 import { t } from '../../locales';
-import { causeOf, explain } from '../../services/failures';
+import { causeOf, explain, saveFailureTitle } from '../../services/failures';
 import { failedExtras } from '../../utils/bestEffort';
 import AppText from '../ui/AppText';
-
-function titleOf(error) {
-  const cause = causeOf(error);
-  return t(`saveFailure.${cause === 'full' || cause === 'damaged' ? cause : 'other'}`);
-}
 
 // Reads live state, since more saves can fail while the dialog is up.
 function SaveFailure({ error }) {
@@ -38,7 +33,7 @@ export default function FailureAlerts() {
     if (!saveFailed) return;
     const { error } = scanner.state.getState().failure;
     show({
-      title: titleOf(error),
+      title: saveFailureTitle(error),
       content: <SaveFailure error={error} />,
       error,
       dismissLabel: t('common.dismiss'),

@@ -8,6 +8,7 @@ import { useCore, useScannerState } from '../../contexts/CoreContext';
 import { usePrompts } from '../../contexts/PromptContext';
 import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../locales';
+import { saveFailureTitle } from '../../services/failures';
 import { formatLabel } from '../../utils/formatInfo';
 import { joinFacts } from '../../utils/sessionText';
 import { textProblem } from '../../utils/validation';
@@ -69,7 +70,7 @@ export default function TypeCode({ onDone }) {
     });
   }
 
-  const record = useSubmit(async (recording) => (await recording()) && onDone());
+  const record = useSubmit(async (recording) => (await recording()) && onDone(), saveFailureTitle);
 
   const problem = textProblem(typed.trim());
   function save() {

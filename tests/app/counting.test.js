@@ -128,6 +128,7 @@ test('a failed write keeps what was typed, and shows no success', async () => {
   await press('Type a code');
   await type('Code', long);
   await press('Save');
+  expect(shows('Device storage full — scan not saved')).toBe(true);
   await press('OK');
   expect(screen.getByDisplayValue(long)).toBeTruthy();
   expect([texts(), phone.buzzes]).toEqual([[], []]);
