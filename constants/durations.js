@@ -15,6 +15,7 @@ export const AIMING = {
   rivals: 300,
   nearest: 300,
   crosshair: 250,
+  longestStep: 150,
   // Longer than the 500 ms for which expo-camera drops the events of a code that is held still.
   away: 600,
   hint: SECOND,

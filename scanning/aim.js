@@ -66,7 +66,12 @@ export function createAim() {
     }
     // One sighting of a linear code may be a misread of the nearest code, which keeps its time.
     if (!read.confirmed && rivals.has(nearest?.read)) return 'settling';
-    if (nearest?.read !== read) nearest = { read, since: read.lookedAt };
-    return read.lookedAt - nearest.since >= rule.wait(place) ? 'aimed' : 'settling';
+    // After blurred frames the rivals are not known yet, so a long gap counts only in part.
+    const stayed =
+      nearest?.read === read
+        ? nearest.stayed + Math.min(read.lookedAt - nearest.at, AIMING.longestStep)
+        : 0;
+    nearest = { read, stayed, at: read.lookedAt };
+    return stayed >= rule.wait(place) ? 'aimed' : 'settling';
   };
 }

@@ -8,9 +8,8 @@ const HOLD_IN_AIM = { kind: 'aim' };
 /** The store's `hint` is null, `{ kind: 'aim' }` or `{ kind: 'counted', scanId }`. */
 export function createHints() {
   const store = createStore(() => ({ hint: null }));
-  const aimedAt = new WeakMap();
-  // The read that has the aim now. A dropout does not take it away; a sighting outside it does.
-  let holder = null;
+  // The read that was last aimed at, when that was, and whether it has been seen outside the aim.
+  let holder = {};
   let outside = null;
   let expiry;
 
@@ -24,25 +23,25 @@ export function createHints() {
 
   function noteOutside(read) {
     const at = read.lookedAt;
-    if (holder === read) holder = null;
+    if (holder.read === read) holder.strayed = true;
     const since = outside && at - outside.last <= AIMING.hint ? outside.since : at;
     outside = { since, last: at };
     if (at - since >= AIMING.hint) show(HOLD_IN_AIM, AIMING.hint);
   }
 
-  /** True if the aim has come back to this read after being elsewhere. */
+  /** True if the aim has come from elsewhere. A dropout or a shake of the hand is not that. */
   function noteAimed(read) {
-    const returned = holder !== read && read.lookedAt - aimedAt.get(read) > AIMING.away;
-    holder = read;
-    aimedAt.set(read, read.lookedAt);
+    const wasAway = holder.strayed === true && read.lookedAt - holder.at > AIMING.away;
+    const arrived = holder.read !== read || wasAway;
+    holder = { read, at: read.lookedAt };
     show(shown()?.scanId === read.scanId ? shown() : null, READING.debounce);
-    return returned;
+    return arrived;
   }
 
   return {
     store,
 
-    /** Takes the aim's verdict on a sighting. True if the aim has just returned to its read. */
+    /** Takes the aim's verdict on a sighting. True if the aim has just come to its read. */
     follow(read, verdict) {
       if (verdict === 'outside') {
         noteOutside(read);
@@ -54,7 +53,7 @@ export function createHints() {
     },
 
     showCounted(read) {
-      if (holder === read) show({ kind: 'counted', scanId: read.scanId }, READING.debounce);
+      if (holder.read === read) show({ kind: 'counted', scanId: read.scanId }, READING.debounce);
     },
 
     clear() {

@@ -84,10 +84,10 @@ export function createWatcher({ now, settings, record, hasScan, keepStill }) {
 
       const read = tracker.sight(code, event.bounds);
       const verdict = judgeAim(read, view, aim);
-      const returned = hints.follow(read, verdict);
+      const arrived = hints.follow(read, verdict);
       const counts = read.confirmed && !read.counted && ['aimed', 'anywhere'].includes(verdict);
       photographer.noteSighting(read, counts);
-      if (returned && read.scanId) revisit(read);
+      if (arrived && read.scanId) revisit(read);
       return counts ? count(read) : undefined;
     },
   };

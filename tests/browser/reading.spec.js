@@ -55,10 +55,7 @@ test('a browser that gives no frames of a track reads those that it shows', asyn
   await expect(app.toast).toContainText('2001234567893');
 });
 
-test('each thumbnail decodes to its own code, and still shows after a reload', async ({
-  app,
-  page,
-}) => {
+test('each thumbnail decodes to its own code, and still shows after a reload', async ({ app }) => {
   const codes = [qr('photo one'), { format: 'code128', text: 'PHOTO-2' }];
   await app.open();
   await app.loadCodes(codes);

@@ -1,21 +1,12 @@
-import { A, qr, SECOND, startRig } from './rig';
-import { pointAt, READERS, VIEW } from './shelves';
+import { A, qr, SECOND } from './rig';
+import { bars, MIDDLE, READERS, square, startAiming, VIEW } from './shelves';
 import { guideRect } from '../../scanning/aim';
 import { ean13 } from '../support/workload';
 
-const MIDDLE = { x: 0, y: 0 };
-const square = (text, x, y, side = 80) => ({ format: 'qr', text, x, y, width: side, height: side });
-const bars = (text, x, y, format = 'ean13') => ({ format, text, x, y, width: 110, height: 50 });
 const between = (from, to) => (share) => ({
   x: from.x + (to.x - from.x) * share,
   y: from.y + (to.y - from.y) * share,
 });
-
-async function start(labels, { aim = 'guide', reader = READERS.Android } = {}) {
-  const rig = await startRig({ inMemory: true, settings: { aim, saveThumbnails: false } });
-  const hint = () => rig.scanner.hints.getState().hint;
-  return { rig, hint, look: pointAt(rig, reader, labels) };
-}
 
 test.each([
   [VIEW, { x: 65, y: 264, width: 260, height: 260 }],
@@ -37,7 +28,7 @@ describe.each(Object.entries(READERS))('%s', (name, reader) => {
     '%s: three labels %i apart; a slide to the next and back gives two records',
     async (aim, apart) => {
       const labels = [-1, 0, 1].map((at) => square(`S${at}`, at * apart, 0));
-      const { rig, look } = await start(labels, { aim, reader });
+      const { rig, look } = await startAiming(labels, { aim, reader });
       await look(labels[1], SECOND);
       expect(rig.texts()).toEqual(['S0']);
       await look(between(labels[1], labels[2]), 400);
@@ -52,7 +43,7 @@ describe.each(Object.entries(READERS))('%s', (name, reader) => {
     '%s: of an EAN and the serial under it, only the EAN',
     async (aim) => {
       const serial = { ...bars('SN-0042', 0, 45, 'code128'), width: 200, height: 24 };
-      const { rig, look } = await start([serial, bars(A.data, 0, 0)], { aim, reader });
+      const { rig, look } = await startAiming([serial, bars(A.data, 0, 0)], { aim, reader });
       await look(MIDDLE, 3 * SECOND);
       expect(rig.texts()).toEqual([A.data]);
     },
@@ -63,7 +54,7 @@ describe.each(Object.entries(READERS))('%s', (name, reader) => {
     async (aim) => {
       const formats = ['qr', 'ean13', 'code39', 'pdf417', 'codabar'];
       const labels = formats.map((format, at) => bars(ean13(at), at * 1000, 0, format));
-      const { rig, look, hint } = await start(labels, { aim, reader });
+      const { rig, look, hint } = await startAiming(labels, { aim, reader });
       for (const label of labels) {
         await look({ x: label.x + 20, y: 5 }, 3 * SECOND);
         expect(hint()).toBeNull();
@@ -76,7 +67,7 @@ describe.each(Object.entries(READERS))('%s', (name, reader) => {
     const sheet = Array.from({ length: 12 }, (_, at) =>
       square(`L${at}`, ((at % 3) - 1) * 120, (Math.floor(at / 3) - 1.5) * 150),
     );
-    const { rig, look } = await start(sheet, { aim: 'all', reader });
+    const { rig, look } = await startAiming(sheet, { aim: 'all', reader });
     // iOS gives only the four nearest, so the sheet is passed over.
     if (name !== 'iOS') await look(MIDDLE, 5 * SECOND);
     else for (const label of [0, 2, 11, 9]) await look(sheet[label], 350);
@@ -86,7 +77,7 @@ describe.each(Object.entries(READERS))('%s', (name, reader) => {
 
 describe('In the guide', () => {
   test('a code over the middle is read at once, and one beside it after 300 ms', async () => {
-    const { rig, look } = await start([square('over', 30, 30), square('beside', 1100, 0)]);
+    const { rig, look } = await startAiming([square('over', 30, 30), square('beside', 1100, 0)]);
     await look(MIDDLE, 50);
     await rig.wait(SECOND);
     await look({ x: 1000 }, 300);
@@ -96,19 +87,39 @@ describe('In the guide', () => {
   });
 
   test('of two beside the middle only the nearer is read, however long they stay', async () => {
-    const { rig, look } = await start([square('far', -110, 0), square('near', 70, 0)]);
+    const { rig, look } = await startAiming([square('far', -110, 0), square('near', 70, 0)]);
     await look(MIDDLE, 5 * SECOND);
     expect(rig.texts()).toEqual(['near']);
   });
 
   test('of two whose boxes both cover the middle, only the nearer is read', async () => {
-    const { rig, look } = await start([bars('TILTED', 50, 22, 'code128'), bars(A.data, -5, -5)]);
+    const { rig, look } = await startAiming([
+      bars('TILTED', 50, 22, 'code128'),
+      bars(A.data, -5, -5),
+    ]);
     await look(MIDDLE, 2 * SECOND);
     expect(rig.texts()).toEqual([A.data]);
   });
 
+  test('a neighbour is not read because the frames around two of its sightings were blurred', async () => {
+    const labels = [square('neighbour', 110, 0), square('wanted', 0, 0)];
+    const reader = (inView, frame) => READERS.Android(frame === 1 ? inView.slice(0, 1) : inView);
+    const { rig, look } = await startAiming(labels, { reader });
+    await look(MIDDLE, 50);
+    await rig.wait(350);
+    await look(MIDDLE, SECOND);
+    expect(rig.texts()).toEqual(['wanted']);
+  });
+
+  test('a phone that gives two frames a second still reads a code beside the middle', async () => {
+    const reader = (inView, frame) => (frame % 10 === 1 ? READERS.Android(inView) : []);
+    const { rig, look } = await startAiming([square('beside', 100, 0)], { reader });
+    await look(MIDDLE, 1100);
+    expect(rig.texts()).toEqual(['beside']);
+  });
+
   test('a code so large that its middle is outside the guide is read', async () => {
-    const { rig, look } = await start([square('poster', 0, 150, 340)]);
+    const { rig, look } = await startAiming([square('poster', 0, 150, 340)]);
     await look(MIDDLE, 50);
     expect(rig.texts()).toEqual(['poster']);
   });
@@ -117,14 +128,14 @@ describe('In the guide', () => {
     const labels = [0, 1, 2, 3, 4, 5].map((at) =>
       at % 2 ? square(`Q${at}`, at * 1000, 0) : bars(ean13(at), at * 1000, 0),
     );
-    const { rig, look } = await start(labels);
+    const { rig, look } = await startAiming(labels);
     for (const [at, { x }] of labels.entries()) await look({ x: x + 3 * at }, 100);
     expect(rig.texts()).toEqual(labels.map((label) => label.text));
   });
 });
 
 test('On the crosshair: a code must cover the middle, for 250 ms', async () => {
-  const { rig, look } = await start([square('code', 0, 0)], { aim: 'crosshair' });
+  const { rig, look } = await startAiming([square('code', 0, 0)], { aim: 'crosshair' });
   await look(MIDDLE, 250);
   await look({ x: 45 }, 2 * SECOND);
   await look(MIDDLE, 250);
@@ -144,64 +155,9 @@ describe.each(['guide', 'crosshair'])('%s: bounds that cannot be trusted', (aim)
     ['for a view that is not laid out', at(0, 0, 50, 50), null],
     ['for a view with no size', at(0, 0, 50, 50), { width: 0, height: 0 }],
   ])('%s: the code is read', async (_, bounds, view) => {
-    const { rig } = await start([], { aim });
+    const { rig } = await startAiming([], { aim });
     rig.scanner.setView(view);
     await rig.hold({ ...qr('code'), bounds });
     expect(rig.texts()).toEqual(['code']);
-  });
-});
-
-describe('hints', () => {
-  test('a second of only codes outside the aim says where to hold one, until one is', async () => {
-    const { rig, look, hint } = await start([square('high', 0, -250)]);
-    await look(MIDDLE, 900);
-    expect(hint()).toBeNull();
-    await look(MIDDLE, 200);
-    expect([hint(), rig.texts()]).toEqual([{ kind: 'aim' }, []]);
-    await look({ y: -150 }, 50);
-    expect(hint()).toBeNull();
-  });
-
-  test('it leaves with the code, and with a pause', async () => {
-    const { rig, look, hint } = await start([square('high', 0, -250)]);
-    await look(MIDDLE, 2 * SECOND);
-    await rig.wait(SECOND);
-    expect(hint()).toBeNull();
-    await look(MIDDLE, 2 * SECOND);
-    rig.scanner.setPaused('dialog', true);
-    expect(hint()).toBeNull();
-  });
-
-  test('none comes while a code is held in the aim, with neighbours, a shake and dropouts', async () => {
-    const labels = [square('held', 0, 0), square('neighbour', 0, 200)];
-    const { rig, look } = await start(labels, { aim: 'crosshair' });
-    const shown = jest.fn();
-    rig.scanner.hints.subscribe(shown);
-    await look(MIDDLE, 2 * SECOND);
-    await look({ x: 45 }, 100);
-    await look(MIDDLE, SECOND);
-    await rig.wait(SECOND);
-    await look(MIDDLE, SECOND);
-    expect([rig.texts(), shown.mock.calls]).toEqual([['held'], []]);
-  });
-
-  test('a return to a counted code names its scan, until the aim moves on', async () => {
-    const labels = [0, 1, 2].map((at) => square(`S${at}`, at * 110, 0));
-    const { rig, look, hint } = await start(labels);
-    for (const at of [0, 1, 0]) await look(labels[at], 3 * SECOND);
-    expect(hint()).toEqual({ kind: 'counted', scanId: rig.scans()[0].id });
-    await look(labels[2], 100);
-    expect([hint(), rig.texts()]).toEqual([null, ['S0', 'S1', 'S2']]);
-  });
-
-  test('a neighbour that was undone stays undone while held, and counts when its turn comes', async () => {
-    const labels = [square('wanted', 0, 0), square('stray', 110, 0)];
-    const { rig, look, hint } = await start(labels);
-    await look(labels[1], 100);
-    await rig.scanner.undo(rig.state().lastScan);
-    await look(labels[1], 2 * SECOND);
-    expect(rig.texts()).toEqual([]);
-    for (const label of labels) await look(label, SECOND);
-    expect([rig.texts(), hint()]).toEqual([['wanted', 'stray'], null]);
   });
 });

@@ -1,5 +1,6 @@
 // What each platform's reader reports of the labels in front of it, as its source has it.
 // A label is `{ format, text, x, y, width, height }`, by its middle, from the middle of the view.
+import { startRig } from './rig';
 import { FORMATS } from '../../constants/formats';
 
 export const VIEW = { width: 390, height: 788 };
@@ -83,4 +84,29 @@ export function pointAt(rig, reader, labels) {
       await rig.wait(FRAME);
     }
   };
+}
+
+export const MIDDLE = { x: 0, y: 0 };
+export const square = (text, x, y, side = 80) => ({
+  format: 'qr',
+  text,
+  x,
+  y,
+  width: side,
+  height: side,
+});
+export const bars = (text, x, y, format = 'ean13') => ({
+  format,
+  text,
+  x,
+  y,
+  width: 110,
+  height: 50,
+});
+
+/** A rig whose camera is pointed at `labels`. */
+export async function startAiming(labels, { aim = 'guide', reader = READERS.Android } = {}) {
+  const rig = await startRig({ inMemory: true, settings: { aim, saveThumbnails: false } });
+  const hint = () => rig.scanner.hints.getState().hint;
+  return { rig, hint, look: pointAt(rig, reader, labels) };
 }
