@@ -49,6 +49,14 @@ function createRules() {
     });
     return read.sightings === (code.type === 'qr' ? 1 : 2) ? read : null;
   };
+  /** While paused, a sighting only keeps a counted read alive. */
+  rules.sightPaused = (code) => {
+    const read = rules.reads.findLast((other) => other.code === code && !other.forgotten);
+    const counted = read?.sightings >= (code.type === 'qr' ? 1 : 2);
+    if (counted && rules.lookingTime - read.lookingTime <= 1500) {
+      Object.assign(read, { last: rules.time, lookingTime: rules.lookingTime });
+    }
+  };
   return rules;
 }
 
@@ -111,7 +119,7 @@ async function play(steps, duplicateWindowSec) {
 
   const actions = {
     sight({ code }) {
-      const read = !paused && rules.sight(code);
+      const read = paused ? rules.sightPaused(code) : rules.sight(code);
       if (read) queued.push({ read, at: rules.time });
       rig.scanner.sight(code);
     },
