@@ -37,7 +37,7 @@ test('a stocktake of 3,000 items is one session whose exported totals are the tr
     recent.push(code);
     await present({ type: 'ean13', data: code }, 200);
     const quantity = Math.min(random() < 0.15 ? 2 + Math.floor(random() * 4) : 1, 3000 - counted);
-    for (let more = 1; more < quantity; more += 1) await rig.scanner.addOne(rig.state().toast);
+    for (let more = 1; more < quantity; more += 1) await rig.scanner.addOne(rig.state().lastScan);
     // The toast holds its place for a second after Add one.
     if (quantity > 1) await rig.wait(SECOND);
     truth[code] = (truth[code] ?? 0) + quantity;
@@ -46,7 +46,7 @@ test('a stocktake of 3,000 items is one session whose exported totals are the tr
     if (shelf % 90 === 45 && undos < 20) {
       const stray = qr(`SHELF-LABEL-${(undos += 1)}`);
       await present(stray, 100);
-      await rig.scanner.undo(rig.state().toast);
+      await rig.scanner.undo(rig.state().lastScan);
       await present(stray, 500);
     }
     if (shelf === 700) await rig.lock(45 * MINUTE).then(continueLast);
