@@ -46,7 +46,8 @@ export function createSessionStore({ enqueue, write, chores }) {
         const session = overdue ? null : await db.first(`${SUMMARY} WHERE endedAt IS NULL`);
         const list = await db.first('SELECT id, name, size, found FROM lists WHERE inUse = 1');
         const last = await db.first(
-          `${SUMMARY} WHERE NOT deleting ORDER BY openOrder DESC, lastSeq DESC LIMIT 1`,
+          `${SUMMARY} INDEXED BY sessionsByOpening
+          WHERE NOT deleting ORDER BY openOrder DESC, lastSeq DESC LIMIT 1`,
         );
         // After Use again, one tap must not lead back to yesterday's list.
         const underOtherList = list && last?.listId && last.listId !== list.id;
