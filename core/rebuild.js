@@ -12,8 +12,10 @@ const ROOM_PER_BYTE = 2;
 
 /** The job that a kill or a failure cut short, or null. */
 export async function unfinishedRebuild({ databaseFile }) {
-  for (const job of ['erasing', 'rescuing']) if (await databaseFile.isSetAside(job)) return job;
-  return null;
+  // Every launch waits for this, so both are asked at once.
+  const jobs = ['erasing', 'rescuing'];
+  const setAside = await Promise.all(jobs.map((job) => databaseFile.isSetAside(job)));
+  return jobs[setAside.indexOf(true)] ?? null;
 }
 
 /** Throws unless the job can start. It changes nothing, so the database may still be open. */

@@ -9,7 +9,7 @@ const MIDDLE = { short: 480, long: 800 };
 // Milliseconds between looks at the whole frame, which a large or off-centre code needs.
 const WHOLE_FRAME = { whenUseful: 100, atMost: 400 };
 
-let whole = { at: -Infinity, foundMore: false };
+let whole = null;
 
 // One frame gives one sighting of a code, or a misread would confirm itself.
 const joined = (codes, more) => [
@@ -26,6 +26,8 @@ async function decode(job) {
   const middle = await pixelsOf(job, Math.min(width, across), Math.min(height, down));
   const clear = await findCodes(middle, { quick: true });
 
+  // Counted from the first frame, so that a clear code in it does not wait for a thorough look.
+  whole ??= { at: performance.now(), foundMore: false };
   const useful = job.idle && (clear.length === 0 || whole.foundMore);
   if (performance.now() - whole.at < (useful ? WHOLE_FRAME.whenUseful : WHOLE_FRAME.atMost)) {
     return useful ? joined(await findCodes(middle), clear) : clear;
@@ -51,8 +53,9 @@ self.onmessage = ({ data }) => {
   if (data.wasmAddress) {
     prepareZXingModule({
       overrides: { locateFile: () => data.wasmAddress },
-      fireImmediately: true,
     });
+    // The first call is slow, so it is made while the app starts. A failure shows on the first frame.
+    previous = findCodes(new ImageData(MIDDLE.short, MIDDLE.long), { quick: true }).catch(() => {});
     return;
   }
   previous = previous.then(() => answer(data));

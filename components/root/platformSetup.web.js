@@ -2,3 +2,7 @@
 import '../Viewfinder';
 import '../Viewfinder/sampleCodes';
 import './hiddenScreens.css';
+import { startRuntime } from '../../contexts/runtime';
+
+// SQLite's worker takes long to start, so it does so while React draws.
+startRuntime();
