@@ -15,7 +15,7 @@ export async function backUp(app) {
   return app.download(() => app.answer('Share'));
 }
 
-export async function pickArchive(app, { name, bytes }) {
+async function pickArchive(app, { name, bytes }) {
   const [chooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
     app.button('Import an archive').click(),
