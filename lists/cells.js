@@ -77,11 +77,14 @@ export function nameOf(cells) {
   return cutTo(storable(name.replace(FORMULA_GUARD, '')), LIST.nameLength);
 }
 
+/** A quantity's cell without its unit or plus sign. */
+export const numberIn = (cell) => asciiDigits(tidy(cell)).replace(UNIT, '').replace(/^\+/, '');
+
 /** A whole number of items, or null. */
 export function quantityOf(cell) {
   let digits = tidy(cell);
   if (!/^\d+$/.test(digits)) {
-    const text = asciiDigits(digits).replace(UNIT, '').replace(/^\+/, '');
+    const text = numberIn(cell);
     const pattern = WHOLE_NUMBERS.find((each) => each.test(text));
     if (!pattern) return null;
     digits = text.match(pattern)[1].replace(/\D/g, '');

@@ -1,6 +1,6 @@
 // Guesses which columns hold the code, the name and the expected quantity.
 import { codeOf, isCodeLike, isRetail, isRoundedNumber, quantityOf } from './cells';
-import { isAboutTickets, meaningOf, ownExportOf } from './headings';
+import { isAboutOrder, isAboutTickets, meaningOf, ownExportOf } from './headings';
 
 const shareOf = (values, test) => values.filter(test).length / Math.max(1, values.length);
 
@@ -8,9 +8,14 @@ function describe(index, heading, rows) {
   const values = rows.map(({ cells }) => codeOf(cells[index]?.slice(0, 200))).filter(Boolean);
   const rounded = shareOf(values, isRoundedNumber);
   const isCounter = (value, at) => Number(value) === Number(values[0]) + at;
+  // The answers to "In stock?" may be written as 1 and 0.
+  const isYesOrNo = heading.endsWith('?') && !values.some((value) => quantityOf(value) > 1);
+  const meaning = meaningOf(heading);
   return {
     index,
-    meaning: meaningOf(heading),
+    meaning: isYesOrNo && meaning?.role === 'quantity' ? { role: 'other', rank: 0 } : meaning,
+    isOrder: isAboutOrder(heading),
+    isText: values.length > 0 && !values.some((value) => /\d/.test(value)),
     fill: values.length / rows.length,
     // Rounding makes different codes equal, and the user must hear of it.
     variety: Math.max(rounded, new Set(values).size / Math.max(1, values.length)),
@@ -64,18 +69,43 @@ function nameColumns(columns) {
   return parts.filter(Boolean).map(({ index }) => index);
 }
 
-function quantityColumn(columns, isOfTickets) {
-  const named = bestOf(columns, (column) => {
-    const rank = rankAs('quantity', column);
-    // In a ticket shop's export, Total and Amount are money.
-    return column.counts > 0 && !(isOfTickets && rank <= 20) ? rank : 0;
-  });
-  if (named || isOfTickets) return named;
+function stockColumn(columns, mayGoByValues) {
+  const named = bestOf(columns, (column) => (column.counts > 0 ? rankAs('quantity', column) : 0));
+  if (named) return named;
+  // With no readable value it still makes this a stock list, and the preview counts its rows.
+  const unread = columns.find((column) => rankAs('quantity', column) >= (column.isText ? 80 : 70));
+  if (unread) return unread;
   const unnamed = columns.filter(
     ({ meaning, smallCounts, isRowNumber, index }) =>
       !meaning && smallCounts > 0.7 && !(isRowNumber && index === 0),
   );
-  return unnamed.length === 1 ? unnamed[0] : null;
+  return mayGoByValues && unnamed.length === 1 ? unnamed[0] : null;
+}
+
+/** Whether an order of 4 has 4 on each of its codes, rather than one code that admits 4. */
+function isRepeatedInOrders(rows, order, code, quantity) {
+  const several = rows
+    .map(({ cells }) => cells)
+    .filter((cells) => cells[order]?.trim() && quantityOf(cells[quantity]) > 1);
+  const isRepeated = (one) =>
+    several.some(
+      (other) =>
+        other[order] === one[order] &&
+        other[quantity] === one[quantity] &&
+        other[code] !== one[code],
+    );
+  return shareOf(several, isRepeated) > 0.5;
+}
+
+function admissionsColumn(columns, code, rows) {
+  const named = bestOf(columns, (column) => {
+    const rank = rankAs('quantity', column);
+    // In a ticket shop's export, Total and Amount are money.
+    return column.counts > 0 && rank > 20 ? rank : 0;
+  });
+  const isOfOrder = ({ isOrder, index }) =>
+    isOrder && isRepeatedInOrders(rows, index, code.index, named.index);
+  return named && !columns.some(isOfOrder) ? named : null;
 }
 
 /**
@@ -98,10 +128,14 @@ export async function guessColumns(headings, rows, width, pace) {
   const code = bestOf(columns, codeScore) ?? columns[0];
   const others = columns.filter((column) => column !== code);
   const isOfTickets = isAboutTickets(headings);
+  // Beside a guest or an asset, a number under an unknown heading may be a table or a floor.
+  const quantity = isOfTickets
+    ? admissionsColumn(others, code, rows)
+    : stockColumn(others, headings.length === 0 || code.retail >= 0.5);
   return {
     code: code.index,
     names: nameColumns(others),
-    quantity: quantityColumn(others, isOfTickets)?.index ?? null,
+    quantity: quantity?.index ?? null,
     isOfTickets,
     score: codeScore(code),
   };

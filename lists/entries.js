@@ -1,16 +1,9 @@
 // Turns a sheet's rows into entries, and says why each other row is left out.
-import {
-  codeOf,
-  filledCount,
-  hasDecimals,
-  isRoundedNumber,
-  nameOf,
-  quantityOf,
-  tidy,
-} from './cells';
+import { codeOf, filledCount, hasDecimals, isRoundedNumber, nameOf, tidy } from './cells';
 import { ownExportOf } from './headings';
+import { createQuantityReader } from './quantities';
 import { refusal } from './refusal';
-import { LIST } from '../constants/listFiles';
+import { LIST, LIST_SEPARATORS } from '../constants/listFiles';
 
 const TOTAL = /^((grand|sub)[ -]?)?(totals?|sum|summe|gesamt(summe)?|totale?|totaal)\s*:?$/i;
 
@@ -21,7 +14,7 @@ function fullWidth({ headings, sample }) {
 }
 
 /** Returns `read(row)`, which gives `{ code, name, expected }` or `{ cause }`. */
-function createRowReader(layout, columns, isText) {
+function createRowReader(layout, columns, isText, quantities) {
   const { headings, sample, firstRow } = layout;
   const own = ownExportOf(headings);
   const codes = sample.map(({ cells }) => tidy(cells[columns.code]));
@@ -64,17 +57,22 @@ function createRowReader(layout, columns, isText) {
     return {
       code,
       name: columns.names.length > 0 ? nameOf(columns.names.map((at) => cells[at] ?? '')) : '',
-      expected: columns.quantity === null || isShifted ? null : quantityOf(cells[columns.quantity]),
+      expected:
+        columns.quantity === null || isShifted ? null : quantities.read(cells[columns.quantity]),
     };
   };
 }
 
 /**
  * Resolves to `{ entries, leftOut, kept }`. The last two map a cause to its row numbers: `kept` is
- * for rows that are in the list, but repeat a code or have no usable quantity.
+ * for rows that are in the list, but repeat a code or have no sure quantity.
  */
 export async function readEntries(table, layout, columns, work) {
-  const read = createRowReader(layout, columns, table.text !== null);
+  const quantities = createQuantityReader(
+    layout.sample.map(({ cells }) => cells[columns.quantity]),
+    LIST_SEPARATORS[table.text?.separator],
+  );
+  const read = createRowReader(layout, columns, table.text !== null, quantities);
   const maxRows = LIST.rowsPerCode * table.maxCodes;
   const tooMany = table.text ? 'tooManyCodes' : 'tooManyInWorkbook';
   const result = { entries: [], leftOut: {}, kept: {} };
@@ -90,7 +88,11 @@ export async function readEntries(table, layout, columns, work) {
       note(result.leftOut, entry.cause, row);
       return;
     }
-    if (columns.quantity !== null && entry.expected === null) note(result.kept, 'noQuantity', row);
+    if (columns.quantity !== null) {
+      const doubt =
+        entry.expected === null ? 'noQuantity' : quantities.doubtOf(row.cells[columns.quantity]);
+      if (doubt) note(result.kept, doubt, row);
+    }
 
     const earlier = byCode.get(entry.code);
     if (earlier) {

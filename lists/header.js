@@ -1,5 +1,5 @@
 // Finds where a table starts among a sheet's first rows, and which row holds its headings.
-import { filledCount, isCodeLike, tidy } from './cells';
+import { filledCount, isCodeLike, isRetail, tidy } from './cells';
 import { meaningOf, ownExportOf } from './headings';
 
 const ROWS_TO_SEARCH = 30;
@@ -57,6 +57,16 @@ const isLikeNext = (cells, below) =>
     const isAlike = (other) => other.length === tidy(cell).length && /[a-z]/i.test(other);
     return !/^[A-Z][a-z]+$|\s/.test(tidy(cell)) && others.some(isCodeLike) && others.every(isAlike);
   });
+
+/** Whether a row is a run of codes, rather than one code with its details. */
+export function isRunOfCodes({ cells }) {
+  const codes = cells.map(tidy).filter(isCodeLike);
+  const longest = Math.max(...codes.map(({ length }) => length));
+  const alike = codes.filter(({ length }) => length > longest / 2);
+  return (
+    alike.length > filledCount(cells) / 2 && (alike.length > 2 || alike.filter(isRetail).length > 1)
+  );
+}
 
 /** The index of the table's first row, and whether that row is its headings. */
 export function findStart(rows) {

@@ -7,6 +7,8 @@ const NUMBER = '(#|N[OR]|NUM|NUMBER|NUMMER|ID|CODE|REF|REFERENCE)';
 const words = (list) => new RegExp(`(^| )(${list})( |$)`);
 const whole = (list) => new RegExp(`^(${list})$`);
 
+const OF_ORDER = words(`(ORDER|BOOKING|INVOICE) ?${NUMBER}|^ORDER$`);
+
 // The first rule that fits decides. Headings are in upper case, with no accents or punctuation.
 const RULES = [
   ['other', 0, words('TYPE|FORMAT|SYMBOLOGY|STATUS|DATE|TIME|CATEGORY|IMAGE|PHOTO|SCANNED')],
@@ -16,7 +18,8 @@ const RULES = [
   ['code', 100, words('STRICHCODE|STREEPJESCODE|CODE A? ?BARRES?|CODIGO DE BARRAS|CODICE A BARRE')],
   ['code', 80, words(`ASSET TAG|(ASSET|TICKET|TAG|BADGE|INVENTORY|INVENTAR) ?${NUMBER}`)],
   ['code', 70, whole('TAG|TICKET|CODES?|CODIGO|CODICE|KOD|КОД|ШТРИХ ?КОД')],
-  ['code', 15, words(`(ORDER|BOOKING|INVOICE) ?${NUMBER}|^ORDER$|HANDLE`)],
+  ['code', 15, OF_ORDER],
+  ['code', 15, words('HANDLE')],
   ['other', 0, words('LOCATION|BIN|SHELF|AISLE|ROOM|SEAT|TABLE|ROW|FLOOR|GATE|ZONE|EVENT')],
   ['other', 0, words('SUPPLIER|VENDOR|BRAND|COMPANY|MANUFACTURER|DEPARTMENT|GROUP|OPTION\\d*')],
   ['other', 0, words('MIN|MAX|MINIMUM|MAXIMUM|REORDER|ON ORDER|SOLD|PACK|POLICY|TRACKER')],
@@ -43,6 +46,16 @@ const RULES = [
   ['quantity', 50, whole('COUNT|UNITS|PCS|PIECES|ADMITS?|(NUMBER OF )?(TICKETS|GUESTS)|BALANCE')],
   ['quantity', 20, whole('TOTAL|AMOUNT')],
 ];
+// Beside a word for a quantity, these make it a threshold, a part of the stock or a pack's size.
+const QUALIFIERS = [
+  ['other', 0, words('LOW|SAFETY|MINI|MAXI|MINIMO|MINIMA|ALERTE?|THRESHOLD|BUFFER|TRACK|MANAGE')],
+  [
+    'other',
+    0,
+    words('COMMITTED|RESERVED|ALLOCATED|INCOMING|BACK ?ORDER(ED)?|DAMAGED|INCLUDED|PER'),
+  ],
+  ['quantity', 30, words('CASE|CARTON|BOX|PALLET|ORDER(ED)?')],
+];
 const OF_TICKETS = words('TICKETS?|ATTENDEES?|GUESTS?|SECRET|CHECKED IN|SEAT|FIRST ?NAME|ADMITS?');
 
 const keyOf = (heading) =>
@@ -55,10 +68,13 @@ const keyOf = (heading) =>
 export function meaningOf(heading) {
   if (heading.length > LONGEST_HEADING || !/[^\d\s.,-]/.test(heading)) return null;
   const key = keyOf(heading);
-  const rule = RULES.find(([, , pattern]) => pattern.test(key));
+  const fits = ([, , pattern]) => pattern.test(key);
+  let rule = RULES.find(fits);
+  if (rule?.[0] === 'quantity') rule = QUALIFIERS.find(fits) ?? rule;
   return rule ? { role: rule[0], rank: rule[1] } : null;
 }
 
+export const isAboutOrder = (heading) => OF_ORDER.test(keyOf(heading));
 export const isAboutTickets = (headings) => headings.some((each) => OF_TICKETS.test(keyOf(each)));
 
 // The app's own Totals, whose other headings may be the names of sessions.

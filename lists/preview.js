@@ -3,7 +3,7 @@ import { cutTo, filledCount, tidy } from './cells';
 import { guessColumns } from './columns';
 import { readEntries } from './entries';
 import { loadBytes, openTable } from './files';
-import { findStart } from './header';
+import { findStart, isRunOfCodes } from './header';
 import { refusal } from './refusal';
 import { MAX_LENGTH } from '../constants/limits';
 import { t } from '../locales';
@@ -46,6 +46,8 @@ async function bestLayout(sheets, pace) {
   if (filled.length === 0) throw refusal('empty');
   const best = filled.reduce((one, other) => (other.score > one.score ? other : one));
   if (best.sample.length === 0) throw refusal('headingsOnly');
+  if (best.headingsRow === null && best.sample.length === 1 && isRunOfCodes(best.sample[0]))
+    throw refusal('oneRow');
   return { best, sheets: filled.map(({ sheet }) => sheet) };
 }
 
@@ -74,7 +76,6 @@ async function previewOf(source, layout, chosen, { signal, onProgress }) {
     pace: createPacer(signal),
     onProgress: inPercent(onProgress),
   });
-  const hasQuantities = found.entries.some(({ expected }) => expected !== null);
   const sheet = sheets.indexOf(layout.sheet);
   const hasHeadings = layout.headingsRow !== null;
 
@@ -91,7 +92,7 @@ async function previewOf(source, layout, chosen, { signal, onProgress }) {
   return {
     ...found,
     name,
-    usedOnce: layout.guess.isOfTickets || !hasQuantities,
+    usedOnce: layout.guess.isOfTickets || quantity === null,
     sheetNames: sheets.map((each) => each.name),
     columns: columnsOf(layout),
     firstRow: layout.firstRow,

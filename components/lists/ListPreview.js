@@ -20,10 +20,18 @@ import SwitchRow from '../ui/SwitchRow';
 
 // Such a row stands for a guest or an item, unlike a title, so its cause shows without scrolling.
 const LOST_CODES = ['rounded', 'date', 'shifted', 'tooLong'];
+// So does a guess that would make quantities wrong by a factor of 1,000.
+const GUESSED_QUANTITIES = ['asDecimals', 'asThousands'];
 
-function Summary({ preview: { name, entries, leftOut } }) {
+function Summary({ preview: { name, entries, leftOut, kept } }) {
   const leftOutCount = Object.values(leftOut).reduce((sum, rows) => sum + rows.length, 0);
-  const lostCause = LOST_CODES.find((cause) => leftOut[cause]);
+  const warnings = [
+    { causes: LOST_CODES, rows: leftOut, tone: 'danger' },
+    { causes: GUESSED_QUANTITIES, rows: kept, tone: 'warning' },
+  ].flatMap(({ causes, rows, tone }) => {
+    const cause = causes.find((each) => rows[each]);
+    return cause ? [{ cause, tone, count: rows[cause].length }] : [];
+  });
   return (
     <View style={styles.summary}>
       <AppText tone="muted" numberOfLines={2}>
@@ -35,14 +43,11 @@ function Summary({ preview: { name, entries, leftOut } }) {
           {t('lists.preview.leftOutCount', { count: leftOutCount })}
         </AppText>
       )}
-      {lostCause && (
-        <AppText variant="label" tone="danger">
-          {t('lists.preview.cause', {
-            cause: t(`lists.causes.${lostCause}.label`),
-            count: leftOut[lostCause].length,
-          })}
+      {warnings.map(({ cause, tone, count }) => (
+        <AppText key={cause} variant="label" tone={tone}>
+          {t('lists.preview.cause', { cause: t(`lists.causes.${cause}.label`), count })}
         </AppText>
-      )}
+      ))}
       {entries.length === 0 && <AppText>{t('lists.preview.noCodes')}</AppText>}
     </View>
   );

@@ -2,6 +2,7 @@
 import Papa from 'papaparse';
 
 import { createDecoder, startOfText } from './decoding';
+import { hasSwallowedRows, withoutSpaceBeforeQuotes } from './quotes';
 import { LIST, LIST_SEPARATORS } from '../../constants/listFiles';
 import { filledCount, isCodeLike } from '../cells';
 import { findHeadings } from '../header';
@@ -19,7 +20,11 @@ const newlineOf = (start) =>
 /** Papa Parse's own guess reads ten lines, so a title or a lone column misleads it. */
 function fitOf(start, separator, newline) {
   const delimiter = LIST_SEPARATORS[separator];
-  const { data } = Papa.parse(start, { delimiter, newline, preview: 4 * ROWS_TO_GUESS_FROM });
+  const { data } = Papa.parse(withoutSpaceBeforeQuotes(start, delimiter), {
+    delimiter,
+    newline,
+    preview: 4 * ROWS_TO_GUESS_FROM,
+  });
   const rows = data
     .filter((cells) => filledCount(cells) > 0)
     .slice(0, ROWS_TO_GUESS_FROM)
@@ -58,6 +63,8 @@ export async function guessSeparator(start, pace) {
 export async function readSeparated(bytes, { encoding, separator }, onRow, { pace, onProgress }) {
   const decode = createDecoder(encoding);
   const newline = newlineOf(startOfText(bytes, encoding));
+  const format = { delimiter: LIST_SEPARATORS[separator], newline };
+  let widthAbove = 0;
   let unread = '';
   let number = 0;
 
@@ -67,19 +74,19 @@ export async function readSeparated(bytes, { encoding, separator }, onRow, { pac
     // Papa Parse drops a leading mark itself, and its positions would then be one short.
     unread = unread.replace(/^\uFEFF+/, '');
     if (offset === 0) unread = unread.replace(SEPARATOR_LINE, '');
+    unread = withoutSpaceBeforeQuotes(unread, format.delimiter);
+    const hasQuotes = unread.includes('"');
 
     const rows = [];
-    Papa.parse(unread, {
-      delimiter: LIST_SEPARATORS[separator],
-      newline,
-      step: (row) => rows.push(row),
-    });
+    Papa.parse(unread, { ...format, step: (row) => rows.push(row) });
     // The last row may go on in the next step.
     if (!isLast) rows.pop();
     for (const { data: cells, errors } of rows) {
       number += 1;
       if (number > LIST.lines + 1) throw refusal('tooManyRows', { limit: LIST.lines });
-      if (errors.length > 0) throw refusal('quotes', { row: String(number) });
+      if (errors.length > 0 || (hasQuotes && hasSwallowedRows(cells, widthAbove, format)))
+        throw refusal('quotes', { row: String(number) });
+      if (cells.length > 1) widthAbove = cells.length;
       if (cells.length > LIST.columns) cells.length = LIST.columns;
       if (filledCount(cells) > 0 && onRow({ number, cells }) === false) return;
     }

@@ -105,6 +105,14 @@ export default {
         label: 'Code repeated',
         hint: 'A code on several rows is one entry. Their quantities are added.',
       },
+      asDecimals: {
+        label: 'Quantity read with three decimals',
+        hint: '5,000 or 5.000 is read as 5. If it means five thousand, write 5000 and import the file again.',
+      },
+      asThousands: {
+        label: 'Quantity read as thousands',
+        hint: '1,200 is read as 1200. If the comma marks decimals, save the column without them and import the file again.',
+      },
       noQuantity: {
         label: 'No expected quantity',
         hint: 'The quantity is empty, or not clearly a whole number. For twelve hundred, write 1200, not 1.200.',
@@ -119,6 +127,8 @@ export default {
     refused: {
       empty: 'This file is empty.',
       headingsOnly: 'This file has headings, but no rows under them.',
+      oneRow:
+        'This file has its codes side by side on one row. Put each code on a row of its own, and import the file again.',
       pdf: 'This is a PDF. Export the list as an .xlsx workbook or as CSV, and import that.',
       xls: `This is an old Office file, such as an .xls workbook. ${SAVE_AS}`,
       password: 'This workbook has a password. Save a copy without one, and import that.',
