@@ -4,15 +4,24 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { version } from 'expo-camera/package.json';
 
-const ANALYZER =
-  'node_modules/expo-camera/android/src/main/java/expo/modules/camera/analyzers/BarcodeAnalyzer.kt';
+const sourceOf = (file) =>
+  readFileSync(
+    `node_modules/expo-camera/android/src/main/java/expo/modules/camera/${file}`,
+    'utf8',
+  );
 
 test('the installed reader reports every code of a frame, and spells bytes out', () => {
-  const source = readFileSync(ANALYZER, 'utf8');
+  const source = sourceOf('analyzers/BarcodeAnalyzer.kt');
   expect(source).toContain('for (barcode in barcodes) {');
   expect(source).toContain('"\\uFFFD" + value.toString(16).uppercase()');
   expect(source).not.toContain('barcodes.first()');
   expect(source.split('{')).toHaveLength(source.split('}').length);
+});
+
+test('its events have no coalescing key, with which only the last of a frame would arrive', () => {
+  expect(sourceOf('ExpoCameraView.kt')).toContain(
+    'private val onBarcodeScanned by EventDispatcher<BarcodeScannedEvent>()\n',
+  );
 });
 
 test('the patch was made for the installed version', () => {
