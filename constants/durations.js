@@ -5,6 +5,8 @@ const MINUTE = 60 * SECOND;
 export const READING = {
   debounce: 1500,
   longestFrozenPause: 30 * SECOND,
+  // The codes of one frame arrive singly, in any order, within this time.
+  sameFrame: 15,
   heartbeat: 200,
   longestBeat: 400,
   sessionIdle: 10 * MINUTE,

@@ -1,7 +1,7 @@
 // Decides which code the camera is aimed at. Everything is measured from the middle of the view,
 // the one point whose place stays right when a phone is turned.
-import { gapBetween } from './box';
-import { AIMING } from '../constants/durations';
+import { gapBetween, overlap } from './box';
+import { AIMING, READING } from '../constants/durations';
 
 const GUIDE = { side: 260, flattest: 120, freeBeside: 30, freeAbove: 150 };
 
@@ -31,47 +31,64 @@ const RULES = {
   crosshair: { takes: ({ gap }) => gap === 0, wait: () => AIMING.crosshair },
 };
 
-export function createAim() {
-  // How each read that the rule takes lay at its last sighting.
-  const rivals = new Map();
-  let nearest = null;
+// A long gap between a code's sightings counts only in part: the frames were slow or blurred, so
+// it shows neither that the code stayed nor that its rivals went.
+const stepBetween = (previous, at) => Math.min(at - previous, AIMING.longestStep);
 
-  function hasNearerRival(read, own) {
-    for (const [rival, { gap, distance }] of rivals) {
-      if (rival.cancelled || read.lookedAt - rival.lookedAt > AIMING.rivals) rivals.delete(rival);
-      else if (gap < own.gap) return true;
-      // Boxes can overlap. But a rival that went before this code came has been replaced by it.
-      else if (gap === own.gap && distance < own.distance && rival.lastTurn > read.firstTurn) {
-        return true;
-      }
+/** Whether `place` still holds, for a code that is seen `at` and was last seen at `previous`. */
+const isRecent = (place, previous, at) =>
+  previous + stepBetween(previous, at) - place.at <= AIMING.rivals;
+
+// Boxes can overlap. But a rival that went before this code came has been replaced by it.
+const isNearer = (rival, own, read) =>
+  rival.gap === own.gap
+    ? rival.distance < own.distance && read.firstLookedAt - rival.at <= READING.sameFrame
+    : rival.gap < own.gap;
+
+/** `lookingNow` is the clock of a read's `lookedAt`. */
+export function createAim(lookingNow) {
+  // How each read that the rule takes lay at its last sighting, and how long it has `stayed` nearest.
+  const places = new Map();
+
+  function nearerRivals(read, own, previous) {
+    const nearer = [];
+    for (const [rival, place] of places) {
+      if (rival.cancelled || own.at - place.at > READING.debounce) places.delete(rival);
+      else if (isRecent(place, previous, own.at) && isNearer(place, own, read)) nearer.push(rival);
     }
-    return false;
+    return nearer;
   }
 
-  /**
-   * Judges a read's latest sighting, under the `aim` setting:
-   * 'anywhere' (to be read wherever it is), 'aimed', 'settling' (aimed if it stays) or 'outside'.
-   */
-  return function judge(read, view, setting = 'guide') {
-    const rule = RULES[setting];
-    const place = rule && measure(read.box, view);
-    rivals.delete(read);
-    if (!place) return 'anywhere';
+  return {
+    /** True if `box` is a second label with the read's code, farther out than the one aimed at. */
+    isFartherCopy(read, box, view) {
+      const held = places.get(read);
+      const place = held && measure(box, view);
+      if (!place || !isRecent(held, read.lookedAt, lookingNow())) return false;
+      return place.distance > held.distance && !overlap(box, read.box);
+    },
 
-    const isNearest = rule.takes(place) && !hasNearerRival(read, place);
-    if (rule.takes(place)) rivals.set(read, place);
-    if (!isNearest) {
-      if (nearest?.read === read) nearest = null;
-      return 'outside';
-    }
-    // One sighting of a linear code may be a misread of the nearest code, which keeps its time.
-    if (!read.confirmed && rivals.has(nearest?.read)) return 'settling';
-    // After blurred frames the rivals are not known yet, so a long gap counts only in part.
-    const stayed =
-      nearest?.read === read
-        ? nearest.stayed + Math.min(read.lookedAt - nearest.at, AIMING.longestStep)
-        : 0;
-    nearest = { read, stayed, at: read.lookedAt };
-    return stayed >= rule.wait(place) ? 'aimed' : 'settling';
+    /**
+     * Judges a read's latest sighting, under the `aim` setting:
+     * 'anywhere' (to be read wherever it is), 'aimed', 'settling' (aimed if it stays) or 'outside'.
+     */
+    judge(read, view, setting = 'guide') {
+      const rule = RULES[setting];
+      const measured = rule && measure(read.box, view);
+      const last = places.get(read);
+      places.delete(read);
+      if (!measured) return 'anywhere';
+      if (!rule.takes(measured)) return 'outside';
+
+      const place = { ...measured, at: read.lookedAt, stayed: null };
+      const rivals = nearerRivals(read, place, (last ?? place).at);
+      places.set(read, place);
+      if (rivals.some((rival) => rival.confirmed)) return 'outside';
+
+      place.stayed =
+        last && last.stayed !== null ? last.stayed + stepBetween(last.at, place.at) : 0;
+      // An unconfirmed rival may be a misread of this code, which waits for it but keeps its time.
+      return rivals.length === 0 && place.stayed >= rule.wait(place) ? 'aimed' : 'settling';
+    },
   };
 }

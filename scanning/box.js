@@ -3,6 +3,8 @@
 // iOS may give a linear code as the line that was scanned, which can be anywhere across its bars.
 const THICKEST_LINE = 8;
 const GROWN_SHAPE = 2 / 3;
+// How far a label's middle wanders between frames. Stacked barcodes lie farther apart than this.
+const WANDER = { share: 1 / 4, mostAcross: 20 };
 
 /** The box of a camera event's `bounds`, or null when they are absent or empty. */
 export function boxOf(bounds) {
@@ -21,5 +23,17 @@ export const gapBetween = (box, point) =>
     Math.max(0, Math.abs(point.y - box.y) - box.height / 2),
   );
 
-export const inSamePlace = (one, other) =>
-  gapBetween(one, other) === 0 || gapBetween(other, one) === 0;
+/** True if either box holds the other's middle. The boxes of stacked barcodes can do that too. */
+export const overlap = (one, other) => gapBetween(one, other) === 0 || gapBetween(other, one) === 0;
+
+/** True if the middles of two linear codes are nearly equal: strictly so across the label. */
+export function inSamePlace(one, other) {
+  const width = Math.max(one.width, other.width);
+  const height = Math.max(one.height, other.height);
+  const leeway = (side, otherSide) =>
+    Math.min(side * WANDER.share, side > otherSide ? Infinity : WANDER.mostAcross);
+  return (
+    Math.abs(one.x - other.x) <= leeway(width, height) &&
+    Math.abs(one.y - other.y) <= leeway(height, width)
+  );
+}

@@ -1,5 +1,5 @@
 // Takes one still at a time for saved scans. No photo is better than the wrong item's.
-import { inSamePlace } from './box';
+import { overlap } from './box';
 import { READING, STILLS } from '../constants/durations';
 import { withTimeout } from '../utils/async';
 import { bestEffort } from '../utils/bestEffort';
@@ -20,7 +20,7 @@ export function createPhotographer({ now, keep }) {
     const still = await bestEffort('afterFailure', () => withTimeout(() => taking, STILLS.timeout));
 
     // Along a shelf the code stays in view, while a neighbour moves to where it was.
-    const moved = start.box && read.box && !inSamePlace(start.box, read.box);
+    const moved = start.box && read.box && !overlap(start.box, read.box);
     const showsItsCode = isInScene(read) && (scene === start.scene || !moved);
     // A camera that was switched off meanwhile has not failed.
     if (still ? showsItsCode : camera === start.camera) {

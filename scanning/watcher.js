@@ -1,5 +1,6 @@
 // Watches the camera: turns its events into reads, and has each aimed read recorded once.
 import { createAim } from './aim';
+import { boxOf } from './box';
 import { createHints } from './hints';
 import { createLookingClock } from './lookingClock';
 import { normaliseSighting } from './normalise';
@@ -16,7 +17,7 @@ import { bestEffort } from '../utils/bestEffort';
 export function createWatcher({ now, settings, record, hasScan, keepStill }) {
   const lookingClock = createLookingClock(now);
   const tracker = createReadTracker(now, lookingClock.now);
-  const judgeAim = createAim();
+  const aiming = createAim(lookingClock.now);
   const hints = createHints();
   const photographer = createPhotographer({ now, keep: keepStill });
   const pauses = new Set();
@@ -32,7 +33,7 @@ export function createWatcher({ now, settings, record, hasScan, keepStill }) {
   }
 
   async function count(read) {
-    Object.assign(read, { counted: true, scanId: undefined });
+    tracker.markCounted(read);
     hints.clear();
     const scan = await record({ ...read.code, seen: read.seen });
     if (!scan) return tracker.forget(read);
@@ -82,8 +83,12 @@ export function createWatcher({ now, settings, record, hasScan, keepStill }) {
       if (!code || !formats.includes(code.format)) return undefined;
       if (!isLooking()) return tracker.keepAlive(code);
 
+      const known = tracker.find(code);
+      const box = boxOf(event.bounds);
+      if (known && aiming.isFartherCopy(known, box, view)) return tracker.sightCopy(known, box);
+
       const read = tracker.sight(code, event.bounds);
-      const verdict = judgeAim(read, view, aim);
+      const verdict = aiming.judge(read, view, aim);
       const arrived = hints.follow(read, verdict);
       const counts = read.confirmed && !read.counted && ['aimed', 'anywhere'].includes(verdict);
       photographer.noteSighting(read, counts);
