@@ -21,9 +21,7 @@ const STRETCH = `
   SELECT max(seq) AS upTo, json_group_array(DISTINCT sessionId) AS ids FROM
     (SELECT seq, sessionId FROM scans WHERE seq > $after AND seq <= $last ORDER BY seq LIMIT ${EXAMINED})`;
 
-const SESSIONS = `
-  SELECT rowid, *, (SELECT min(seq) FROM scans WHERE sessionId = sessions.id) AS firstSeq
-  FROM sessions WHERE NOT deleting`;
+const FIRST_SEQ = '(SELECT min(seq) FROM scans WHERE sessionId = sessions.id)';
 
 const byStart = (one, other) => one.startedAt - other.startedAt || (one.id < other.id ? -1 : 1);
 
@@ -35,17 +33,18 @@ export function createBatchStore({ enqueue }) {
     return all(`SELECT seq, ${list} FROM scans WHERE ${where} ORDER BY seq LIMIT ${CHUNK}`, values);
   }
 
-  async function sessionsOf({ sessionIds, listId }) {
+  async function sessionsOf({ sessionIds, listId }, columns = '*') {
+    const selected = `SELECT rowid, ${columns} FROM sessions WHERE NOT deleting`;
     const sessions = [];
     if (sessionIds) {
       const unread = [...new Set(sessionIds)];
       while (unread.length > 0) {
         const ids = JSON.stringify(unread.splice(-SESSIONS_PER_TURN));
-        sessions.push(...(await all(`${SESSIONS} AND id ${IN_IDS}`, { ids })));
+        sessions.push(...(await all(`${selected} AND id ${IN_IDS}`, { ids })));
       }
       return sessions;
     }
-    const sql = `${SESSIONS} ${listId ? 'AND listId = $listId' : ''} AND rowid > $after
+    const sql = `${selected} ${listId ? 'AND listId = $listId' : ''} AND rowid > $after
       ORDER BY rowid LIMIT ${SESSIONS_PER_TURN}`;
     for (let after = 0; after !== undefined;) {
       const some = await all(sql, { listId, after });
@@ -72,7 +71,9 @@ export function createBatchStore({ enqueue }) {
   async function readSessions(scope, columns, onChunk) {
     const wanted = new Set();
     let [after, last, done, total, hasList] = [Infinity, 0, 0, 0, false];
-    for (const { id, firstSeq, lastSeq, count, listId } of await sessionsOf(scope)) {
+    const first = scope.sessionIds || scope.listId ? FIRST_SEQ : 0;
+    const sessions = await sessionsOf(scope, `id, listId, count, lastSeq, ${first} AS firstSeq`);
+    for (const { id, firstSeq, lastSeq, count, listId } of sessions) {
       wanted.add(id);
       after = Math.min(after, firstSeq - 1);
       last = Math.max(last, lastSeq);

@@ -19,7 +19,7 @@ import {
 } from '../utils/zipFormat';
 
 const VERSIONS = { plain: 20, zip64: 45 };
-const DEFLATE_STEP = 16 * 1024;
+const DEFLATE_STEP = 8 * 1024;
 
 function dosTime(time) {
   const date = new Date(time);
