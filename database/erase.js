@@ -4,8 +4,8 @@ import { addChore } from './chores';
 
 const TABLES = 'scans sessions totals entries lists deletedScans scansToDelete chores'.split(' ');
 
-/** Kinds of chore: the files that history had, and its text on pages that are no longer in use. */
-export const ERASURE = { files: 'eraseFiles', text: 'eraseText' };
+/** Kinds of chore: set-aside databases, history's other files, and its text on unused pages. */
+export const ERASURE = { setAside: 'eraseSetAside', files: 'eraseFiles', text: 'eraseText' };
 
 export async function noteErasure(db) {
   for (const kind of Object.values(ERASURE)) await addChore(db, kind);
@@ -46,14 +46,14 @@ export const createErasureStore = ({ enqueue, write, evenWhenFull }) => ({
 
   begin: evenWhenFull(() => write('counts', emptyTables)),
 
-  /** `{ files, text }`: what is left to do. */
+  /** Whether each part of ERASURE is left to do. */
   async unfinished() {
     const chores = await enqueue((db) => db.all('SELECT DISTINCT kind FROM chores'));
     const has = (kind) => chores.some((chore) => chore.kind === kind);
-    return { files: has(ERASURE.files), text: has(ERASURE.text) };
+    return { setAside: has(ERASURE.setAside), files: has(ERASURE.files), text: has(ERASURE.text) };
   },
 
-  filesAreGone: evenWhenFull(() => enqueue((db) => markDone(db, ERASURE.files))),
+  markDone: evenWhenFull((part) => enqueue((db) => markDone(db, ERASURE[part]))),
 
   removeText: evenWhenFull(() => enqueue(dropUnusedPages)),
 });

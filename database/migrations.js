@@ -38,7 +38,7 @@ async function toVersion2(db, onProgress) {
   await db.exec('DROP TABLE oldScans; DROP TABLE oldSessions');
 }
 
-export const MIGRATIONS = [(db) => db.exec(VERSION_1), toVersion2];
+const MIGRATIONS = [(db) => db.exec(VERSION_1), toVersion2];
 
 export function refuseIfNewer(version) {
   if (version > MIGRATIONS.length) throw new UserError(t('startup.newer'));

@@ -12,8 +12,8 @@ import { createPacer } from '../utils/pacer';
 
 const PAGES_PER_REPORT = 100;
 const COUNTS = ['count', 'items', 'duplicates', 'lastSeq', 'size', 'found', 'counted'];
-// The other chores follow from the rows that are copied.
-const KEPT_CHORES = ['deleteScans', ...Object.values(ERASURE)];
+// The other chores follow from the rows that are copied, or would remove the file set aside now.
+const KEPT_CHORES = ['deleteScans', ERASURE.files, ERASURE.text];
 
 /** A row that contradicts another is left out, and the rest go in. */
 async function insertSound(rows, insert) {

@@ -10,10 +10,14 @@ async function pathsIn(files, folder) {
   return names.map((name) => `${folder}/${name}`);
 }
 
-// The thumbnails folder itself stays, since it carries iOS's no-backup mark.
-async function removeFiles({ store, files, devices: { databaseFile } }, onProgress) {
-  await withTimeout(() => files.clearTemporary());
+async function removeSetAside({ store, devices: { databaseFile } }) {
   for (const name of await databaseFile.listSetAside()) await databaseFile.removeSetAside(name);
+  await store.erasure.markDone('setAside');
+}
+
+// The thumbnails folder itself stays, since it carries iOS's no-backup mark.
+async function removeFiles({ store, files }, onProgress) {
+  await withTimeout(() => files.clearTemporary());
 
   const folders = await pathsIn(files, THUMBNAILS_FOLDER);
   for (const [done, folder] of folders.entries()) {
@@ -25,7 +29,7 @@ async function removeFiles({ store, files, devices: { databaseFile } }, onProgre
       unwanted.length === photos.length ? files.removeFolder(folder) : files.remove(unwanted),
     );
   }
-  await store.erasure.filesAreGone();
+  await store.erasure.markDone('files');
 }
 
 /** Does what is left of a Delete all history, if anything. One part's failure stops no other. */
@@ -33,6 +37,7 @@ export async function finishErasing(parts, onProgress) {
   const { erasure } = parts.store;
   const unfinished = await erasure.unfinished();
   try {
+    if (unfinished.setAside) await removeSetAside(parts);
     if (unfinished.files) await removeFiles(parts, onProgress);
   } finally {
     if (unfinished.text) await erasure.removeText();

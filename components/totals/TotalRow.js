@@ -3,8 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_LENGTH } from '../../constants/limits';
-import { RADIUS, SHADOW, SPACE } from '../../constants/metrics';
-import { usePalette } from '../../contexts/PaletteContext';
+import { SPACE } from '../../constants/metrics';
 import { formatNumber, t } from '../../locales';
 import { formatLabel } from '../../utils/formatInfo';
 import { scanCount } from '../../utils/sessionText';
@@ -13,7 +12,7 @@ import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import CodeText from '../ui/CodeText';
 import Row from '../ui/Row';
-import Touchable from '../ui/Touchable';
+import RowSurface from '../ui/RowSurface';
 
 function badgeOf({ format, total, expected, notOnList }) {
   if (format) return { label: formatLabel(format) };
@@ -38,11 +37,7 @@ function TotalRow({ line, onOpen }) {
   const label = [name, excerpt(text, MAX_LENGTH.rowText), count, difference, badge.label];
 
   return (
-    <Touchable
-      aria-label={label.filter(Boolean).join(', ')}
-      onPress={() => onOpen(line)}
-      style={[styles.row, { backgroundColor: usePalette().card }]}
-    >
+    <RowSurface aria-label={label.filter(Boolean).join(', ')} onPress={() => onOpen(line)}>
       <View style={styles.texts}>
         {name && <AppText variant="strong">{name}</AppText>}
         <CodeText text={text} {...(name && { variant: 'caption', tone: 'muted' })} />
@@ -63,23 +58,13 @@ function TotalRow({ line, onOpen }) {
           </AppText>
         )}
       </View>
-    </Touchable>
+    </RowSurface>
   );
 }
 
 export default memo(TotalRow);
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    marginHorizontal: SPACE.lg,
-    marginVertical: SPACE.xs,
-    padding: SPACE.md,
-    borderRadius: RADIUS.row,
-    boxShadow: SHADOW.row,
-  },
   texts: { flex: 1 },
   badges: { marginTop: SPACE.xs },
   figures: { alignItems: 'flex-end', maxWidth: '45%' },

@@ -6,6 +6,7 @@ import * as fc from 'fast-check';
 
 import { shapesOf } from '../../database/fileTables';
 import { VERSION_1 } from '../../database/schema1';
+import { databaseFile } from '../../services/databaseFile';
 import { storable } from '../../utils/text';
 import { CREATED_CODE } from '../support/bulkHistory';
 import { openTestConnection } from '../support/connection';
@@ -159,6 +160,15 @@ test('a deletion that was under way is finished, not undone', async () => {
     expect([sql('SELECT text FROM scans'), faultsOf(sql)]).toEqual([[{ text: 'kept' }], []]);
     expect(rebuilt).toMatchObject({ scans: 1, lostScans: 0 });
   });
+});
+
+test('an earlier Delete all that is not finished does not remove the file set aside now', async () => {
+  await withCore({}, async (core) => {
+    await core.store.erasure.begin();
+    await save(core, 'scanned since');
+  });
+  await rescue(() => {});
+  expect(await databaseFile.listSetAside()).toHaveLength(1);
 });
 
 test('records on pages that were freed do not come back', async () => {
