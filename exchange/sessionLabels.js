@@ -5,10 +5,13 @@ import { fullTime } from '../utils/times';
 /** Names that differ only in letter case are one name: two people type them. */
 export const foldName = (name) => name.normalize().toLowerCase();
 
-/** Gives each session a `label`: its name, or else its start. Dates are slow to write. */
+/** Gives each session a `label`, its name or else its start, and the same `folded`. Both are slow. */
 export const addLabels = (sessions, pace) =>
   inSteps(sessions, pace, (some) => {
-    for (const session of some) session.label = session.name ?? fullTime(session.startedAt);
+    for (const session of some) {
+      session.label = session.name ?? fullTime(session.startedAt);
+      session.folded = foldName(session.label);
+    }
   });
 
 /**
@@ -18,8 +21,7 @@ export const addLabels = (sessions, pace) =>
 export function sessionLabels(sessions, reserved = []) {
   const uses = new Map(reserved.map((name) => [name, 1]));
   return new Map(
-    sessions.map(({ id, name, label }) => {
-      const folded = foldName(label);
+    sessions.map(({ id, name, label, folded }) => {
       const use = (uses.get(folded) ?? 0) + 1;
       if (!name) uses.set(folded, use);
       return [id, use > 1 ? `${label} (${use})` : label];

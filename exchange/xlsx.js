@@ -8,7 +8,7 @@ import { cellOf, headerStyleOf, styleOf, widthOf } from './xlsxCells';
 import { writeZip } from './zipWriter';
 import { openZip } from '../utils/zipReader';
 
-const ROWS_PER_PAUSE = 20;
+const ROWS_PER_PAUSE = 10;
 
 /** Turns `read(onRecords)` into chunks that can be asked for. It waits while one is in use. */
 function chunksOf(read) {
