@@ -2,7 +2,8 @@
 import fs from 'node:fs';
 
 import { loadSettings } from '../../contexts/settingsStore';
-import stored from '../fixtures/version-1.json';
+import version1 from '../fixtures/version-1.json';
+import version2 from '../fixtures/version-2.json';
 import { unzipped } from '../support/archives';
 import { startBareCore } from '../support/bareCore';
 import { disk } from '../support/expoFileSystem';
@@ -10,38 +11,67 @@ import { startPhone, stopPhones } from '../support/phones';
 
 afterAll(() => disk.erase());
 
-test('a version 1 database opens whole, and goes on working', async () => {
+/** Opens a fixture, and checks its records against the .json that was saved beside it. */
+async function openWhole(version, stored) {
   disk.format();
-  fs.copyFileSync('tests/fixtures/version-1.db', disk.path('history.db'));
-  const { store, scanner, scan, connection } = await startBareCore(disk.path('history.db'));
+  fs.copyFileSync(`tests/fixtures/version-${version}.db`, disk.path('history.db'));
+  const core = await startBareCore(disk.path('history.db'));
+  const { store } = core;
   const each = (records, read) => Promise.all(records.map(({ id }) => read(id)));
   const [ended, leftOpen] = stored.sessions;
 
-  expect(await store.browse.size()).toEqual({ scans: 7, items: 7, sessions: 2 });
   expect(await each(stored.scans, store.scans.get)).toMatchObject(stored.scans);
   expect(await each(stored.sessions, store.sessions.get)).toMatchObject([
     ended,
     { ...leftOpen, endedAt: stored.scans.at(-1).scannedAt },
   ]);
   expect(await store.codes.list()).toMatchObject(stored.codes);
-  expect((await store.browse.page({ filter: { query: 'arger' } })).rows).toHaveLength(2);
+  await core.scanner.continueSession(leftOpen.id);
+  return core;
+}
 
-  await scanner.continueSession(leftOpen.id);
+const settingsOf = async (stored) =>
+  (
+    await loadSettings({
+      multiGet: async (keys) => keys.map((key) => [key, stored.settings[key] ?? null]),
+    })
+  ).getState();
+
+test('a version 1 database opens whole, and goes on working', async () => {
+  const { store, scanner, scan, connection } = await openWhole(1, version1);
+  expect(await store.browse.size()).toEqual({ scans: 7, items: 7, sessions: 2 });
+  expect((await store.browse.page({ filter: { query: 'arger' } })).rows).toHaveLength(2);
   await scan({ format: 'qr', rawText: 'TKT-0017' });
   expect(scanner.state.getState()).toMatchObject({ session: { count: 4 }, toast: { total: 3 } });
   await connection.closeAsync();
 });
 
-test('version 1 settings are read', async () => {
-  const settings = await loadSettings({
-    multiGet: async (keys) => keys.map((key) => [key, stored.settings[key] ?? null]),
+test('a version 2 database opens whole, with its list in use', async () => {
+  const { store, scanner, connection } = await openWhole(2, version2);
+  expect(await store.browse.size()).toEqual({ scans: 4, items: 10, sessions: 2 });
+  expect(connection.native.sqlite.all('SELECT sessionId FROM deletedScans')).toEqual([
+    { sessionId: version2.sessions[0].id },
+  ]);
+  expect(await scanner.typeCode('2001234567893')).toMatchObject({
+    entry: { name: 'Green tea', expected: 12, counted: 9 },
   });
-  expect(settings.getState()).toMatchObject({
+  expect(scanner.state.getState().list).toMatchObject({ name: 'Stock', size: 2, found: 1 });
+  await connection.closeAsync();
+});
+
+test('the settings of each version are read', async () => {
+  expect(await settingsOf(version1)).toMatchObject({
     problem: null,
     theme: 'dark',
     locationTagging: true,
     duplicateWindowSec: 60,
     formats: expect.not.arrayContaining(['itf14']),
+  });
+  expect(await settingsOf(version2)).toMatchObject({
+    problem: null,
+    aim: 'crosshair',
+    duplicateFromNow: true,
+    duplicateSince: expect.any(Number),
   });
 });
 
