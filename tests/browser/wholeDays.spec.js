@@ -70,6 +70,7 @@ test('a stocktake against a workbook, by two counters, over a break', async ({
   await app.scan(ean('4006381333931'));
   await app.button('Add one').click();
   await app.scan({ format: 'code128', text: '000731' });
+  await expect(app.toast).toContainText('Not on list');
   await app.enter('Note', '-3 damaged');
   await nameSession(app, 'Shelf 2');
   await receive(app, theirs);
