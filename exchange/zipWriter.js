@@ -110,6 +110,9 @@ function createZip({ output, directory, openScratch, time, pace }) {
             const step = bytes.subarray(at, at + DEFLATE_STEP);
             [size, crc] = [size + step.length, crc32(step, crc)];
             if (deflate) deflate.push(step);
+            // Until its first flush, fflate gathers 96 KB and then compresses it in one long block.
+            const firstStepFull = size >= DEFLATE_STEP && size - step.length < DEFLATE_STEP;
+            if (deflate && firstStepFull) deflate.flush();
             await scratch.write(...(deflate ? packed.splice(0) : [step]));
             await pace();
           }
