@@ -4,6 +4,8 @@ import { gapBetween, overlap } from './box';
 import { AIMING, READING } from '../constants/durations';
 
 const GUIDE = { side: 260, flattest: 120, freeBeside: 30, freeAbove: 150 };
+// The middles of two labels that are both in view are never closer than this, in points.
+const CLOSEST_NEIGHBOURS = 12;
 
 /** The framing guide, as `{ x, y, width, height }` from the top left of the camera's view. */
 export function guideRect(view) {
@@ -39,11 +41,18 @@ const stepBetween = (previous, at) => Math.min(at - previous, AIMING.longestStep
 const isRecent = (place, previous, at) =>
   previous + stepBetween(previous, at) - place.at <= AIMING.rivals;
 
+// Frames can arrive together, so time alone does not show that a rival has gone. A counted one has
+// if this code is seen again in its very place, and it is not.
+const wasReplaced = (rival, read) =>
+  read.firstLookedAt - rival.lookedAt > READING.sameFrame ||
+  (rival.counted &&
+    rival.lastTurn < read.firstTurn &&
+    read.lastTurn > read.firstTurn &&
+    Math.hypot(rival.box.x - read.box.x, rival.box.y - read.box.y) <= CLOSEST_NEIGHBOURS);
+
 // Boxes can overlap. But a rival that went before this code came has been replaced by it.
-const isNearer = (rival, own, read) =>
-  rival.gap === own.gap
-    ? rival.distance < own.distance && read.firstLookedAt - rival.at <= READING.sameFrame
-    : rival.gap < own.gap;
+const isNearer = (place, own, replaced) =>
+  place.gap === own.gap ? place.distance < own.distance && !replaced : place.gap < own.gap;
 
 /** `lookingNow` is the clock of a read's `lookedAt`. */
 export function createAim(lookingNow) {
@@ -54,7 +63,8 @@ export function createAim(lookingNow) {
     const nearer = [];
     for (const [rival, place] of places) {
       if (rival.cancelled || own.at - place.at > READING.debounce) places.delete(rival);
-      else if (isRecent(place, previous, own.at) && isNearer(place, own, read)) nearer.push(rival);
+      else if (isRecent(place, previous, own.at) && isNearer(place, own, wasReplaced(rival, read)))
+        nearer.push(rival);
     }
     return nearer;
   }
